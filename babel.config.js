@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module:react-native-dotenv', { quiet: true }],
+    ['module-resolver', { alias: { src: './src' } }],
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { Fence } from 'src/components/Fence';
+import { BrokenScreen } from 'src/screens/lock/BrokenScreen';
+import { GlanceScreen } from 'src/screens/lock/GlanceScreen';
+import { UnlockScreen } from 'src/screens/unlock/UnlockScreen';
+import type { LockRoutes } from 'src/types/navigation';
+
+const { Navigator, Screen } = createNativeStackNavigator<LockRoutes>();
+
+function fenced({ children }: { children: ReactNode }) {
+  return <Fence fallback={<BrokenScreen />}>{children}</Fence>;
+}
+
+/** With Metro's inline requires, `getComponent` leaves a screen unevaluated until it opens. */
+export function LockStack() {
+  return (
+    <Navigator
+      screenLayout={fenced}
+      screenOptions={{ headerShown: false, animation: 'fade' }}
+    >
+      <Screen name="Home" component={GlanceScreen} />
+      <Screen name="Unlock" getComponent={() => UnlockScreen} />
+    </Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSetting } from 'src/hooks/useSetting';
+import { FirstUnlockMethodScreen } from 'src/screens/onboarding/FirstUnlockMethodScreen';
+import { PermissionStepScreen } from 'src/screens/onboarding/PermissionStepScreen';
+import { WelcomeScreen } from 'src/screens/onboarding/WelcomeScreen';
+import { PermissionsScreen } from 'src/screens/settings/PermissionsScreen';
+import { SettingsScreen } from 'src/screens/settings/SettingsScreen';
+import { TurnOffScreen } from 'src/screens/settings/TurnOffScreen';
+import { UnlockMethodScreen } from 'src/screens/settings/UnlockMethodScreen';
+import type { MainRoutes } from 'src/types/navigation';
+
+const { Navigator, Screen } = createNativeStackNavigator<MainRoutes>();
+
+export function MainStack() {
+  const [onboarded] = useSetting('onboarded');
+  return (
+    <Navigator
+      initialRouteName={onboarded ? 'Settings' : 'Welcome'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Screen name="Welcome" component={WelcomeScreen} />
+      <Screen name="PermissionStep" component={PermissionStepScreen} />
+      <Screen name="FirstUnlockMethod" component={FirstUnlockMethodScreen} />
+      <Screen name="Settings" component={SettingsScreen} />
+      <Screen name="Permissions" component={PermissionsScreen} />
+      <Screen name="UnlockMethod" component={UnlockMethodScreen} />
+      <Screen name="TurnOff" component={TurnOffScreen} />
+    </Navigator>
+  );
+}

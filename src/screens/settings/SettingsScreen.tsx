@@ -1,0 +1,34 @@
+import { useStore } from 'zustand';
+import { Card } from 'src/components/Card';
+import { Footnote } from 'src/components/Footnote';
+import { LinkRow } from 'src/components/LinkRow';
+import { Page } from 'src/components/Page';
+import { Scroller } from 'src/components/Scroller';
+import { useApp } from 'src/hooks/useApp';
+import { PERMISSIONS } from 'src/services/permissions';
+import type { MainScreenProps } from 'src/types/navigation';
+import { LockSettings } from './LockSettings';
+
+export function SettingsScreen({ navigation }: MainScreenProps<'Settings'>) {
+  const { permissions, services } = useApp();
+  const allowed = useStore(
+    permissions,
+    states => Object.values(states).filter(state => state === 'granted').length,
+  );
+  return (
+    <Page title="Settings" backIcon={null}>
+      <Scroller>
+        <LockSettings navigation={navigation} />
+        <Card title="More">
+          <LinkRow
+            icon="shield-halved"
+            title="Permissions"
+            detail={`${allowed} of ${PERMISSIONS.length} allowed`}
+            onPress={() => navigation.navigate('Permissions')}
+          />
+        </Card>
+        <Footnote>{`Veranda ${services.system.appVersion()}`}</Footnote>
+      </Scroller>
+    </Page>
+  );
+}

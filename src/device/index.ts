@@ -1,0 +1,14 @@
+import { lockWindow } from './lockWindow';
+import { permissions } from './permissions';
+import { hasher, keychain } from './secrets';
+import { storage } from './storage';
+import { system } from './system';
+
+export const androidServices = {
+  lockWindow,
+  keychain,
+  hasher,
+  storage,
+  system,
+  permissions,
+};

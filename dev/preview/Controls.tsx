@@ -1,0 +1,33 @@
+import { useStore } from 'zustand';
+import { freshPhone, type PhoneState } from '../phone/state';
+import { onboardedPhone, SAMPLE_PIN } from '../samples/onboardedPhone';
+import { PhoneControls } from './PhoneControls';
+import { Group, type ControlProps } from './widgets';
+
+export function Controls({ phone }: ControlProps) {
+  const { log, process, utcOffsetMinutes } = useStore(phone);
+  const swapFor = (next: PhoneState) =>
+    phone.setState({ ...next, utcOffsetMinutes, process: process + 1 });
+
+  return (
+    <aside aria-label="Controls">
+      <h1>Veranda preview</h1>
+      <Group title="Start from">
+        <button onClick={() => swapFor(freshPhone())}>Fresh install</button>
+        <button onClick={() => swapFor(onboardedPhone())}>Sample phone</button>
+        <span>Its PIN is {SAMPLE_PIN}</span>
+      </Group>
+      <PhoneControls phone={phone} />
+      <Group title="The phone was asked to">
+        <ol reversed start={log.length}>
+          {log
+            .slice(-6)
+            .reverse()
+            .map((request, index) => (
+              <li key={index}>{request}</li>
+            ))}
+        </ol>
+      </Group>
+    </aside>
+  );
+}

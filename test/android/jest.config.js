@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/android/*.test.js'],
+  testTimeout: 600000,
+};

@@ -1,0 +1,3 @@
+export default async function stopPreview() {
+  await global.previewServer.close();
+}

@@ -117,6 +117,11 @@ export function createPhone(initial: PhoneState) {
     ring: () => set({ call: 'Incoming call', screenOn: true }),
     endCall: () => set({ call: null }),
     allows: (name: Permission) => get().permissions[name] === 'granted',
+    demand(name: Permission) {
+      if (get().permissions[name] !== 'granted') {
+        throw new Error(`No ${name} permission`);
+      }
+    },
     setPermission: (name: Permission, state: PermissionState) =>
       set({ permissions: { ...get().permissions, [name]: state } }),
     listenerCount: () => watchers.size + backListeners.size,

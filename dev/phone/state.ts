@@ -1,4 +1,5 @@
 import type { Permission, PermissionState } from 'src/services/permissions';
+import { sampleContacts } from '../samples/people';
 
 /** Everything the simulated phone knows. It is plain JSON, so the preview can keep it. */
 export function freshPhone() {
@@ -33,6 +34,12 @@ export function freshPhone() {
     keychain: null as string | null,
     keychainBroken: false,
     hashDelayMs: 0,
+
+    contacts: sampleContacts,
+    crowded: false,
+    chatApps: ['com.whatsapp'],
+    noSim: false,
+    airplaneMode: false,
   };
 }
 

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { freshPhone, type PhoneState } from '../phone/state';
 import { onboardedPhone, SAMPLE_PIN } from '../samples/onboardedPhone';
+import { PeopleControls } from './PeopleControls';
 import { PhoneControls } from './PhoneControls';
 import { Group, type ControlProps } from './widgets';
 
@@ -18,6 +19,7 @@ export function Controls({ phone }: ControlProps) {
         <span>Its PIN is {SAMPLE_PIN}</span>
       </Group>
       <PhoneControls phone={phone} />
+      <PeopleControls phone={phone} />
       <Group title="The phone was asked to">
         <ol reversed start={log.length}>
           {log

@@ -1,6 +1,7 @@
 import type { Services } from 'src/services';
 import type { Phone } from '../phone/createPhone';
 import { createLockWindow } from './lockWindow';
+import { createAddressBook, createDialler } from './people';
 import { createPermissions } from './permissions';
 import { createHasher, createKeychain } from './secrets';
 import { createStorage, createSystem } from './system';
@@ -13,5 +14,7 @@ export function createStandIns(phone: Phone): Services {
     storage: createStorage(phone),
     system: createSystem(phone),
     permissions: createPermissions(phone),
+    addressBook: createAddressBook(phone),
+    dialler: createDialler(phone),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { gap, size } from 'src/theme';
+import { gap, size, type Ink } from 'src/theme';
 import { Emblem } from './Emblem';
 import type { GlyphName } from './Glyph';
 import { Label } from './Label';
@@ -8,12 +8,20 @@ import { Label } from './Label';
 export interface RowProps {
   title: string;
   detail?: string;
+  detailInk?: Ink;
   icon?: GlyphName;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function Row({ title, detail, icon, leading, trailing }: RowProps) {
+export function Row({
+  title,
+  detail,
+  detailInk = 'mutedText',
+  icon,
+  leading,
+  trailing,
+}: RowProps) {
   return (
     <View style={styles.row}>
       {icon ? <Emblem icon={icon} /> : leading}
@@ -22,7 +30,7 @@ export function Row({ title, detail, icon, leading, trailing }: RowProps) {
           {title}
         </Label>
         {detail ? (
-          <Label kind="small" ink="mutedText">
+          <Label kind="small" ink={detailInk}>
             {detail}
           </Label>
         ) : null}

@@ -27,7 +27,14 @@ interface Props {
   children: ReactNode;
 }
 
-/** Follows the finger on the UI thread, along the axis on which the swipe began. */
+function directionOf(x: number, y: number): Direction {
+  if (Math.abs(x) > Math.abs(y)) {
+    return x < 0 ? 'left' : 'right';
+  }
+  return y < 0 ? 'up' : 'down';
+}
+
+/** Follows the finger on the UI thread, along the swipe's main axis. */
 export function SwipeArea({
   name,
   directions,
@@ -41,13 +48,9 @@ export function SwipeArea({
   const startsAfter = (direction: Direction) =>
     directions.includes(direction) ? START_DISTANCE : NEVER;
 
-  function finish(wasSideways: boolean, distance: number) {
-    const axis: Direction[] = wasSideways ? ['left', 'right'] : ['up', 'down'];
-    const direction = axis[distance < 0 ? 0 : 1];
-    if (
-      Math.abs(distance) >= SWIPE_DISTANCE &&
-      directions.includes(direction)
-    ) {
+  function finish(x: number, y: number) {
+    const direction = directionOf(x, y);
+    if (Math.hypot(x, y) >= SWIPE_DISTANCE && directions.includes(direction)) {
       onSwipe(direction);
     }
   }
@@ -56,19 +59,18 @@ export function SwipeArea({
     testID: name,
     activeOffsetX: [-startsAfter('left'), startsAfter('right')],
     activeOffsetY: [-startsAfter('up'), startsAfter('down')],
-    onActivate: ({ velocityX, velocityY }) => {
-      sideways.set(Math.abs(velocityX) > Math.abs(velocityY));
-    },
     onUpdate: ({ translationX, translationY }) => {
+      sideways.set(Math.abs(translationX) > Math.abs(translationY));
       offset.set(sideways.get() ? translationX : translationY);
     },
     onDeactivate: event => {
       offset.set(withTiming(0, { duration: motion.settle }));
-      const distance = sideways.get()
-        ? event.translationX + event.velocityX * FLICK_SECONDS
-        : event.translationY + event.velocityY * FLICK_SECONDS;
       if (!event.canceled) {
-        scheduleOnRN(finish, sideways.get(), distance);
+        scheduleOnRN(
+          finish,
+          event.translationX + event.velocityX * FLICK_SECONDS,
+          event.translationY + event.velocityY * FLICK_SECONDS,
+        );
       }
     },
   });

@@ -1,4 +1,5 @@
 import { lockWindow } from './lockWindow';
+import { addressBook, dialler } from './people';
 import { permissions } from './permissions';
 import { hasher, keychain } from './secrets';
 import { storage } from './storage';
@@ -11,4 +12,6 @@ export const androidServices = {
   storage,
   system,
   permissions,
+  addressBook,
+  dialler,
 };

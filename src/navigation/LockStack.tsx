@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Fence } from 'src/components/Fence';
+import { ChooseChatAppScreen } from 'src/screens/contacts/ChooseChatAppScreen';
+import { ContactsScreen } from 'src/screens/contacts/ContactsScreen';
 import { BrokenScreen } from 'src/screens/lock/BrokenScreen';
 import { GlanceScreen } from 'src/screens/lock/GlanceScreen';
 import { UnlockScreen } from 'src/screens/unlock/UnlockScreen';
@@ -21,6 +23,16 @@ export function LockStack() {
     >
       <Screen name="Home" component={GlanceScreen} />
       <Screen name="Unlock" getComponent={() => UnlockScreen} />
+      <Screen
+        name="Contacts"
+        getComponent={() => ContactsScreen}
+        options={{ animation: 'slide_from_left' }}
+      />
+      <Screen
+        name="ChooseChatApp"
+        getComponent={() => ChooseChatAppScreen}
+        options={{ presentation: 'transparentModal' }}
+      />
     </Navigator>
   );
 }

@@ -3,6 +3,10 @@ import { useSetting } from 'src/hooks/useSetting';
 import { FirstUnlockMethodScreen } from 'src/screens/onboarding/FirstUnlockMethodScreen';
 import { PermissionStepScreen } from 'src/screens/onboarding/PermissionStepScreen';
 import { WelcomeScreen } from 'src/screens/onboarding/WelcomeScreen';
+import { AddPeopleScreen } from 'src/screens/settings/people/AddPeopleScreen';
+import { ChooseNumberScreen } from 'src/screens/settings/people/ChooseNumberScreen';
+import { PeopleScreen } from 'src/screens/settings/people/PeopleScreen';
+import { PersonScreen } from 'src/screens/settings/people/PersonScreen';
 import { PermissionsScreen } from 'src/screens/settings/PermissionsScreen';
 import { SettingsScreen } from 'src/screens/settings/SettingsScreen';
 import { TurnOffScreen } from 'src/screens/settings/TurnOffScreen';
@@ -25,6 +29,14 @@ export function MainStack() {
       <Screen name="Permissions" component={PermissionsScreen} />
       <Screen name="UnlockMethod" component={UnlockMethodScreen} />
       <Screen name="TurnOff" component={TurnOffScreen} />
+      <Screen name="People" component={PeopleScreen} />
+      <Screen name="AddPeople" component={AddPeopleScreen} />
+      <Screen name="Person" component={PersonScreen} />
+      <Screen
+        name="ChooseNumber"
+        component={ChooseNumberScreen}
+        options={{ presentation: 'transparentModal', animation: 'fade' }}
+      />
     </Navigator>
   );
 }

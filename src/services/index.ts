@@ -1,4 +1,5 @@
 import type { Hasher, Keychain, LockWindow } from './lock';
+import type { AddressBook, Dialler } from './people';
 import type { Permissions } from './permissions';
 import type { Storage, System } from './system';
 
@@ -10,4 +11,6 @@ export interface Services {
   storage: Storage;
   system: System;
   permissions: Permissions;
+  addressBook: AddressBook;
+  dialler: Dialler;
 }

@@ -1,13 +1,16 @@
 import type { Services } from 'src/services';
+import { createAddressBookStore } from './addressBookStore';
 import { createAttemptStore } from './attemptStore';
 import { createBatteryStore } from './batteryStore';
 import { createClockStore } from './clockStore';
 import { createHandoffStore } from './handoffStore';
 import { createLockStore } from './lockStore';
 import { createNoticeStore, reportFailedSaves } from './noticeStore';
+import { createPeopleStore } from './peopleStore';
 import { createPerformer } from './performer';
 import { createPermissionStore } from './permissionStore';
 import { createPhoneStore } from './phoneStore';
+import { createReachStore } from './reachStore';
 import { createSecretStore } from './secretStore';
 import { createSecurityStore } from './securityStore';
 import { createSettingsStore } from './settingsStore';
@@ -25,6 +28,8 @@ export function createStores(given: Services) {
   const secret = createSecretStore(services, attempts);
   const permissions = createPermissionStore(services, phone);
   const handoff = createHandoffStore(services);
+  const addressBook = createAddressBookStore(services, phone);
+  const people = createPeopleStore(services, { addressBook, notices });
 
   const stores = {
     phone,
@@ -33,6 +38,9 @@ export function createStores(given: Services) {
     secret,
     permissions,
     handoff,
+    addressBook,
+    people,
+    reach: createReachStore(services, { phone, people, notices }),
     security: createSecurityStore(services, { phone, secret, notices }),
     settings: createSettingsStore(services),
     clock: createClockStore(services, phone),

@@ -1,8 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Contact } from 'src/domain/contacts/contact';
+import type { Recipient } from 'src/domain/lock/actions';
 
 export type LockRoutes = {
   Home: undefined;
   Unlock: undefined;
+  Contacts: undefined;
+  ChooseChatApp: { to: Recipient };
 };
 
 export type MainRoutes = {
@@ -13,6 +17,10 @@ export type MainRoutes = {
   Permissions: undefined;
   UnlockMethod: undefined;
   TurnOff: undefined;
+  People: undefined;
+  AddPeople: undefined;
+  ChooseNumber: { contact: Contact };
+  Person: { id: string };
 };
 
 export type LockScreenProps<Name extends keyof LockRoutes> =

@@ -21,8 +21,7 @@ function sleep(world) {
 
 const events = {
   swipeUp: ({ app }) => app.lock.askToUnlock(),
-  askForAction: ({ app }) =>
-    app.lock.run({ kind: 'settings', page: 'Settings' }),
+  askForAction: ({ app }) => app.lock.run({ kind: 'settings', page: 'People' }),
   wrongEntry: ({ app }) => app.lock.submit('open barley!'),
   emptyEntry: ({ app }) => app.lock.submit(''),
   rightEntry(world) {

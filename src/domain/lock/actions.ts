@@ -1,9 +1,21 @@
-export type SettingsPage = 'Settings' | 'UnlockMethod';
+import { chatAppName, type ChatApp } from '../contacts/chatApps';
+
+export type SettingsPage =
+  'Permissions' | 'UnlockMethod' | 'People' | 'AddPeople';
+
+export interface Recipient {
+  id: string;
+  name: string;
+  phoneE164: string;
+}
 
 /** Everything that can be asked for from the lock side. */
-export type LockAction = { kind: 'settings'; page: SettingsPage };
+export type LockAction =
+  | { kind: 'call' | 'dial' | 'sms'; to: Recipient }
+  | { kind: 'chat'; to: Recipient; app: ChatApp }
+  | { kind: 'settings'; page: SettingsPage };
 
-const ALLOWED_WHILE_LOCKED: LockAction['kind'][] = [];
+const ALLOWED_WHILE_LOCKED: LockAction['kind'][] = ['call'];
 
 /** An allow-list, so that a new kind of action waits for unlock. */
 export function runsBeforeUnlock(action: LockAction): boolean {
@@ -11,13 +23,22 @@ export function runsBeforeUnlock(action: LockAction): boolean {
 }
 
 const settingsPurposes: Record<SettingsPage, string> = {
-  Settings: 'open Settings',
+  Permissions: 'change permissions',
+  People: 'edit your people',
+  AddPeople: 'choose your people',
   UnlockMethod: 'choose how to unlock',
 };
 
 /** Completes the sentence "Unlock to …". */
 export function purposeOf(action: LockAction): string {
   switch (action.kind) {
+    case 'call':
+    case 'dial':
+      return `call ${action.to.name}`;
+    case 'sms':
+      return `message ${action.to.name}`;
+    case 'chat':
+      return `message ${action.to.name} on ${chatAppName(action.app)}`;
     case 'settings':
       return settingsPurposes[action.page];
   }

@@ -4,18 +4,23 @@ import { SwipeArea } from 'src/components/SwipeArea';
 import { useApp } from 'src/hooks/useApp';
 import { useSafePadding } from 'src/hooks/useSafePadding';
 import { gap } from 'src/theme';
+import type { LockScreenProps } from 'src/types/navigation';
 import { ChargingLine } from './ChargingLine';
 import { Clock } from './Clock';
 import { UnlockHint } from './UnlockHint';
 
-export function GlanceScreen() {
+export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
   const { lock } = useApp();
   const safePadding = useSafePadding();
   return (
     <SwipeArea
       name="Lock screen"
-      directions={['up']}
-      onSwipe={() => lock.askToUnlock()}
+      directions={['up', 'right']}
+      onSwipe={direction =>
+        direction === 'up'
+          ? lock.askToUnlock()
+          : navigation.navigate('Contacts')
+      }
       style={[styles.fill, safePadding]}
     >
       <View style={styles.clock}>

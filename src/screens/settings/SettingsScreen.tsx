@@ -19,6 +19,14 @@ export function SettingsScreen({ navigation }: MainScreenProps<'Settings'>) {
     <Page title="Settings" backIcon={null}>
       <Scroller>
         <LockSettings navigation={navigation} />
+        <Card title="On your lock screen">
+          <LinkRow
+            icon="user-group"
+            title="People"
+            detail="Call, text or chat in one tap"
+            onPress={() => navigation.navigate('People')}
+          />
+        </Card>
         <Card title="More">
           <LinkRow
             icon="shield-halved"

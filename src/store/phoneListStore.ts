@@ -1,0 +1,66 @@
+import { createStore } from 'zustand/vanilla';
+import { createNameSearch } from 'src/domain/search/nameSearch';
+import { sortByName } from 'src/domain/search/sortByName';
+
+interface ListSource<Item> {
+  revision(): Promise<number>;
+  read(): Promise<Item[]>;
+}
+
+interface ListOptions<Item> {
+  nameOf(item: Item): string;
+  isSearchable?(item: Item): boolean;
+}
+
+interface ListState<Item> {
+  status: 'loading' | 'ready' | 'failed';
+  items: Item[];
+  search(query: string): Item[];
+}
+
+/** A searchable copy of a long list that the phone owns, read again only when it has changed. */
+export function createPhoneListStore<Item>(
+  source: ListSource<Item>,
+  { nameOf, isSearchable = () => true }: ListOptions<Item>,
+) {
+  function holding(items: Item[]) {
+    let find: ListState<Item>['search'] | undefined;
+    // Most wakes search nothing, so sorting waits for the first search.
+    function search(query: string) {
+      find ??= createNameSearch(
+        sortByName(items.filter(isSearchable), nameOf),
+        nameOf,
+      );
+      return find(query);
+    }
+    return { items, search };
+  }
+  const store = createStore<ListState<Item>>(() => ({
+    status: 'loading',
+    ...holding([]),
+  }));
+  let wantedRevision: number | null = null;
+
+  async function refresh() {
+    try {
+      const revision = await source.revision();
+      if (revision === wantedRevision) {
+        return;
+      }
+      wantedRevision = revision;
+      const items = await source.read();
+      if (revision === wantedRevision) {
+        store.setState({ status: 'ready', ...holding(items) });
+      }
+    } catch {
+      wantedRevision = null;
+      store.setState({ status: 'failed', ...holding([]) });
+    }
+  }
+
+  return { ...store, refresh };
+}
+
+export type PhoneListStore<Item> = ReturnType<
+  typeof createPhoneListStore<Item>
+>;

@@ -15,14 +15,16 @@ module.exports = {
       displayName: 'rules',
       testMatch: [
         '<rootDir>/src/**/*.test.js',
-        '<rootDir>/test/{properties,sources}/*.test.js',
+        '<rootDir>/test/sources/*.test.js',
       ],
       transform,
       transformIgnorePatterns,
     },
     {
       displayName: 'screens',
-      testMatch: ['<rootDir>/test/{acceptance,screens,device}/*.test.js'],
+      testMatch: [
+        '<rootDir>/test/{acceptance,screens,properties,device}/*.test.js',
+      ],
       preset: '@react-native/jest-preset',
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
       resolver: 'react-native-reanimated/jest/resolver',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Phone } from './createPhone';
-import type { InstalledApp } from './installApp';
+import type { RunningApp } from './installApp';
 import { isLockWindowUp, topLayer } from './state';
 import { SystemScreen } from './SystemScreen';
 
@@ -49,7 +49,7 @@ export function PhoneDisplay({
   app,
 }: {
   phone: Phone;
-  app: InstalledApp;
+  app: RunningApp;
 }) {
   const { LockRoot, MainRoot } = useStore(app);
   const layer = useStore(phone, topLayer);

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import type { PostedNotification } from 'src/domain/notifications/groups';
 import type { AppWindow } from 'src/services/lock';
 import type { Permission, PermissionState } from 'src/services/permissions';
 import type { Watch } from 'src/services/watch';
@@ -113,6 +114,12 @@ export function createPhone(initial: PhoneState) {
     launch(title: string) {
       record(`Open ${title}`);
       set({ openApp: title });
+    },
+    post(posted: PostedNotification) {
+      const others = get().notifications.filter(
+        ({ key }) => key !== posted.key,
+      );
+      set({ notifications: [...others, posted] });
     },
     ring: () => set({ call: 'Incoming call', screenOn: true }),
     endCall: () => set({ call: null }),

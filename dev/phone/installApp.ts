@@ -15,4 +15,4 @@ export function installApp(
   return app;
 }
 
-export type InstalledApp = ReturnType<typeof installApp>;
+export type RunningApp = ReturnType<typeof installApp>;

@@ -1,4 +1,7 @@
+import type { PostedNotification } from 'src/domain/notifications/groups';
+import type { RingerMode } from 'src/domain/tools/tools';
 import type { Permission, PermissionState } from 'src/services/permissions';
+import { sampleApps } from '../samples/apps';
 import { sampleContacts } from '../samples/people';
 
 /** Everything the simulated phone knows. It is plain JSON, so the preview can keep it. */
@@ -40,6 +43,16 @@ export function freshPhone() {
     chatApps: ['com.whatsapp'],
     noSim: false,
     airplaneMode: false,
+
+    notifications: [] as PostedNotification[],
+    apps: sampleApps,
+    musicPlaying: false,
+    track: 0,
+    flashlight: false,
+    wifi: true,
+    bluetooth: false,
+    ringer: 'ring' as RingerMode,
+    cameraInUse: null as string | null,
   };
 }
 

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { freshPhone, type PhoneState } from '../phone/state';
 import { onboardedPhone, SAMPLE_PIN } from '../samples/onboardedPhone';
+import { GlanceControls } from './GlanceControls';
 import { PeopleControls } from './PeopleControls';
 import { PhoneControls } from './PhoneControls';
 import { Group, type ControlProps } from './widgets';
@@ -20,6 +21,7 @@ export function Controls({ phone }: ControlProps) {
       </Group>
       <PhoneControls phone={phone} />
       <PeopleControls phone={phone} />
+      <GlanceControls phone={phone} />
       <Group title="The phone was asked to">
         <ol reversed start={log.length}>
           {log

@@ -1,10 +1,17 @@
 import type { Services } from 'src/services';
 import type { Phone } from '../phone/createPhone';
+import {
+  createApps,
+  createMedia,
+  createNotifications,
+  createTools,
+} from './glance';
 import { createLockWindow } from './lockWindow';
 import { createAddressBook, createDialler } from './people';
 import { createPermissions } from './permissions';
 import { createHasher, createKeychain } from './secrets';
 import { createStorage, createSystem } from './system';
+import { createViewfinder } from './viewfinder';
 
 export function createStandIns(phone: Phone): Services {
   return {
@@ -16,5 +23,10 @@ export function createStandIns(phone: Phone): Services {
     permissions: createPermissions(phone),
     addressBook: createAddressBook(phone),
     dialler: createDialler(phone),
+    notifications: createNotifications(phone),
+    media: createMedia(phone),
+    apps: createApps(phone),
+    tools: createTools(phone),
+    views: { Viewfinder: createViewfinder(phone) },
   };
 }

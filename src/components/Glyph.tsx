@@ -4,7 +4,12 @@ import {
 } from '@react-native-vector-icons/fontawesome6/static';
 import { size as sizes, usePalette, type Ink } from 'src/theme';
 
-const BRANDS = ['whatsapp', 'signal-messenger', 'telegram'] as const;
+const BRANDS = [
+  'whatsapp',
+  'signal-messenger',
+  'telegram',
+  'bluetooth-b',
+] as const;
 type Brand = (typeof BRANDS)[number];
 export type GlyphName = FontAwesome6SolidIconName | Brand;
 

@@ -1,9 +1,11 @@
+import { apps, media, notifications, tools } from './glance';
 import { lockWindow } from './lockWindow';
 import { addressBook, dialler } from './people';
 import { permissions } from './permissions';
 import { hasher, keychain } from './secrets';
 import { storage } from './storage';
 import { system } from './system';
+import { views } from './views';
 
 export const androidServices = {
   lockWindow,
@@ -14,4 +16,9 @@ export const androidServices = {
   permissions,
   addressBook,
   dialler,
+  notifications,
+  media,
+  apps,
+  tools,
+  views,
 };

@@ -5,6 +5,10 @@ import { ChooseChatAppScreen } from 'src/screens/contacts/ChooseChatAppScreen';
 import { ContactsScreen } from 'src/screens/contacts/ContactsScreen';
 import { BrokenScreen } from 'src/screens/lock/BrokenScreen';
 import { GlanceScreen } from 'src/screens/lock/GlanceScreen';
+import { NotificationsScreen } from 'src/screens/notifications/NotificationsScreen';
+import { SearchScreen } from 'src/screens/search/SearchScreen';
+import { CameraScreen } from 'src/screens/tools/CameraScreen';
+import { ToolsScreen } from 'src/screens/tools/ToolsScreen';
 import { UnlockScreen } from 'src/screens/unlock/UnlockScreen';
 import type { LockRoutes } from 'src/types/navigation';
 
@@ -33,6 +37,10 @@ export function LockStack() {
         getComponent={() => ChooseChatAppScreen}
         options={{ presentation: 'transparentModal' }}
       />
+      <Screen name="Notifications" getComponent={() => NotificationsScreen} />
+      <Screen name="Tools" getComponent={() => ToolsScreen} />
+      <Screen name="Camera" getComponent={() => CameraScreen} />
+      <Screen name="Search" getComponent={() => SearchScreen} />
     </Navigator>
   );
 }

@@ -3,6 +3,10 @@ import { useSetting } from 'src/hooks/useSetting';
 import { FirstUnlockMethodScreen } from 'src/screens/onboarding/FirstUnlockMethodScreen';
 import { PermissionStepScreen } from 'src/screens/onboarding/PermissionStepScreen';
 import { WelcomeScreen } from 'src/screens/onboarding/WelcomeScreen';
+import { ChooseAppsScreen } from 'src/screens/settings/apps/ChooseAppsScreen';
+import { FavouritesScreen } from 'src/screens/settings/apps/FavouritesScreen';
+import { NotificationRulesScreen } from 'src/screens/settings/notifications/NotificationRulesScreen';
+import { RuleScreen } from 'src/screens/settings/notifications/RuleScreen';
 import { AddPeopleScreen } from 'src/screens/settings/people/AddPeopleScreen';
 import { ChooseNumberScreen } from 'src/screens/settings/people/ChooseNumberScreen';
 import { PeopleScreen } from 'src/screens/settings/people/PeopleScreen';
@@ -37,6 +41,10 @@ export function MainStack() {
         component={ChooseNumberScreen}
         options={{ presentation: 'transparentModal', animation: 'fade' }}
       />
+      <Screen name="Favourites" component={FavouritesScreen} />
+      <Screen name="ChooseApps" component={ChooseAppsScreen} />
+      <Screen name="NotificationRules" component={NotificationRulesScreen} />
+      <Screen name="Rule" component={RuleScreen} />
     </Navigator>
   );
 }

@@ -1,7 +1,9 @@
+import type { Apps, Media, Notifications, Tools } from './glance';
 import type { Hasher, Keychain, LockWindow } from './lock';
 import type { AddressBook, Dialler } from './people';
 import type { Permissions } from './permissions';
 import type { Storage, System } from './system';
+import type { Views } from './views';
 
 /** Everything the app needs from the phone and the network. */
 export interface Services {
@@ -13,4 +15,9 @@ export interface Services {
   permissions: Permissions;
   addressBook: AddressBook;
   dialler: Dialler;
+  notifications: Notifications;
+  media: Media;
+  apps: Apps;
+  tools: Tools;
+  views: Views;
 }

@@ -1,11 +1,8 @@
 import type { Contact } from 'src/domain/contacts/contact';
+import type { ListSource } from './watch';
 
-export interface AddressBook {
-  /** Changes whenever the address book may have, so that an unchanged one is not read again. */
-  revision(): Promise<number>;
-  /** Rejects without the contacts permission. */
-  read(): Promise<Contact[]>;
-}
+/** Rejects without the contacts permission. */
+export type AddressBook = ListSource<Contact>;
 
 export type CallOutcome = 'started' | 'noTelephony' | 'noSim' | 'airplaneMode';
 

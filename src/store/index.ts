@@ -1,16 +1,23 @@
+import { unknownTools } from 'src/domain/tools/tools';
 import type { Services } from 'src/services';
 import { createAddressBookStore } from './addressBookStore';
+import { createAppListStore } from './appListStore';
 import { createAttemptStore } from './attemptStore';
 import { createBatteryStore } from './batteryStore';
 import { createClockStore } from './clockStore';
+import { createFavouriteStore } from './favouriteStore';
 import { createHandoffStore } from './handoffStore';
+import { createLiveStore } from './liveStore';
 import { createLockStore } from './lockStore';
+import { createMusicStore } from './musicStore';
 import { createNoticeStore, reportFailedSaves } from './noticeStore';
+import { createNotificationStore } from './notificationStore';
 import { createPeopleStore } from './peopleStore';
 import { createPerformer } from './performer';
 import { createPermissionStore } from './permissionStore';
 import { createPhoneStore } from './phoneStore';
 import { createReachStore } from './reachStore';
+import { createRuleStore } from './ruleStore';
 import { createSecretStore } from './secretStore';
 import { createSecurityStore } from './securityStore';
 import { createSettingsStore } from './settingsStore';
@@ -29,6 +36,7 @@ export function createStores(given: Services) {
   const permissions = createPermissionStore(services, phone);
   const handoff = createHandoffStore(services);
   const addressBook = createAddressBookStore(services, phone);
+  const appList = createAppListStore(services, phone);
   const people = createPeopleStore(services, { addressBook, notices });
 
   const stores = {
@@ -40,13 +48,19 @@ export function createStores(given: Services) {
     handoff,
     addressBook,
     people,
+    appList,
     reach: createReachStore(services, { phone, people, notices }),
     security: createSecurityStore(services, { phone, secret, notices }),
     settings: createSettingsStore(services),
     clock: createClockStore(services, phone),
     battery: createBatteryStore(services, phone),
+    favourites: createFavouriteStore(services, { appList, notices }),
+    shade: createNotificationStore(services, phone),
+    rules: createRuleStore(services),
+    music: createMusicStore(services, phone),
+    tools: createLiveStore(services.tools, unknownTools),
   };
-  const perform = createPerformer(stores);
+  const perform = createPerformer(services, stores);
 
   return { ...stores, lock: createLockStore(services, { ...stores, perform }) };
 }

@@ -1,11 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createNameSearch } from 'src/domain/search/nameSearch';
 import { sortByName } from 'src/domain/search/sortByName';
-
-interface ListSource<Item> {
-  revision(): Promise<number>;
-  read(): Promise<Item[]>;
-}
+import type { ListSource } from 'src/services/watch';
 
 interface ListOptions<Item> {
   nameOf(item: Item): string;

@@ -4,10 +4,12 @@ import { createSavedStore } from './savedStore';
 
 export interface Settings {
   onboarded: boolean;
+  showMessageText: boolean;
 }
 
 export const defaultSettings: Settings = {
   onboarded: false,
+  showMessageText: false,
 };
 
 export function createSettingsStore({ storage }: Services) {
@@ -15,6 +17,7 @@ export function createSettingsStore({ storage }: Services) {
     key: 'settings',
     schema: object({
       onboarded: boolean().required(),
+      showMessageText: boolean().required(),
     }),
     initial: defaultSettings,
   });

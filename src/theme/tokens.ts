@@ -9,6 +9,7 @@ export const size = {
   largeIcon: 24,
   heroIcon: 36,
   badge: 36,
+  appIcon: 40,
   portrait: 44,
   touch: 48,
   row: 56,

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { InstalledApp } from 'src/domain/apps/app';
 import type { Contact } from 'src/domain/contacts/contact';
 import type { Recipient } from 'src/domain/lock/actions';
 
@@ -7,6 +8,10 @@ export type LockRoutes = {
   Unlock: undefined;
   Contacts: undefined;
   ChooseChatApp: { to: Recipient };
+  Notifications: undefined;
+  Tools: undefined;
+  Camera: undefined;
+  Search: undefined;
 };
 
 export type MainRoutes = {
@@ -21,6 +26,10 @@ export type MainRoutes = {
   AddPeople: undefined;
   ChooseNumber: { contact: Contact };
   Person: { id: string };
+  Favourites: undefined;
+  ChooseApps: undefined;
+  NotificationRules: undefined;
+  Rule: { app: InstalledApp };
 };
 
 export type LockScreenProps<Name extends keyof LockRoutes> =

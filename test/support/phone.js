@@ -72,6 +72,14 @@ export const labels = (role, name) =>
         props['aria-label'] ?? props.accessibilityLabel ?? props.children,
     );
 
+/** Every string in the view tree, hidden views and spoken labels included. */
+export const everythingDrawn = () =>
+  screen.root
+    .findAll(node => typeof node.type === 'string')
+    .flatMap(node => [...Object.values(node.props), ...node.children])
+    .filter(value => typeof value === 'string')
+    .join('\n');
+
 export const choose = (role, name) =>
   happen(() => fireEvent.press(screen.getByRole(role, { name })));
 

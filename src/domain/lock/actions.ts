@@ -1,7 +1,9 @@
+import type { InstalledApp } from '../apps/app';
 import { chatAppName, type ChatApp } from '../contacts/chatApps';
+import type { MediaCommand, RingerMode, Toggle } from '../tools/tools';
 
 export type SettingsPage =
-  'Permissions' | 'UnlockMethod' | 'People' | 'AddPeople';
+  'Permissions' | 'UnlockMethod' | 'People' | 'AddPeople' | 'NotificationRules';
 
 export interface Recipient {
   id: string;
@@ -13,9 +15,18 @@ export interface Recipient {
 export type LockAction =
   | { kind: 'call' | 'dial' | 'sms'; to: Recipient }
   | { kind: 'chat'; to: Recipient; app: ChatApp }
+  | { kind: 'app'; app: InstalledApp }
+  | { kind: 'notification'; key: string; appName: string }
+  | { kind: 'media'; command: MediaCommand }
+  | { kind: Toggle; on: boolean }
+  | { kind: 'ringer'; mode: RingerMode }
   | { kind: 'settings'; page: SettingsPage };
 
-const ALLOWED_WHILE_LOCKED: LockAction['kind'][] = ['call'];
+const ALLOWED_WHILE_LOCKED: LockAction['kind'][] = [
+  'call',
+  'media',
+  'flashlight',
+];
 
 /** An allow-list, so that a new kind of action waits for unlock. */
 export function runsBeforeUnlock(action: LockAction): boolean {
@@ -27,6 +38,13 @@ const settingsPurposes: Record<SettingsPage, string> = {
   People: 'edit your people',
   AddPeople: 'choose your people',
   UnlockMethod: 'choose how to unlock',
+  NotificationRules: 'set up notifications',
+};
+
+const toggleNames: Record<Toggle, string> = {
+  flashlight: 'the flashlight',
+  wifi: 'Wi-Fi',
+  bluetooth: 'Bluetooth',
 };
 
 /** Completes the sentence "Unlock to …". */
@@ -39,6 +57,18 @@ export function purposeOf(action: LockAction): string {
       return `message ${action.to.name}`;
     case 'chat':
       return `message ${action.to.name} on ${chatAppName(action.app)}`;
+    case 'app':
+      return `open ${action.app.label}`;
+    case 'notification':
+      return `open ${action.appName}`;
+    case 'media':
+      return 'control the music';
+    case 'flashlight':
+    case 'wifi':
+    case 'bluetooth':
+      return `turn ${toggleNames[action.kind]} ${action.on ? 'on' : 'off'}`;
+    case 'ringer':
+      return `set the ringer to ${action.mode}`;
     case 'settings':
       return settingsPurposes[action.page];
   }

@@ -1,36 +1,89 @@
 import { StyleSheet, View } from 'react-native';
 import { Fence } from 'src/components/Fence';
+import { PillButton } from 'src/components/PillButton';
+import { RoundButton } from 'src/components/RoundButton';
 import { SwipeArea } from 'src/components/SwipeArea';
 import { useApp } from 'src/hooks/useApp';
 import { useSafePadding } from 'src/hooks/useSafePadding';
-import { gap } from 'src/theme';
+import { TopGroups } from 'src/screens/notifications/TopGroups';
+import { gap, size } from 'src/theme';
 import type { LockScreenProps } from 'src/types/navigation';
 import { ChargingLine } from './ChargingLine';
 import { Clock } from './Clock';
+import { Dock } from './Dock';
+import { MusicBar } from './MusicBar';
 import { UnlockHint } from './UnlockHint';
 
 export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
   const { lock } = useApp();
   const safePadding = useSafePadding();
+  const swipes = {
+    up: () => lock.askToUnlock(),
+    down: () => navigation.navigate('Tools'),
+    right: () => navigation.navigate('Contacts'),
+  };
+
   return (
     <SwipeArea
       name="Lock screen"
-      directions={['up', 'right']}
-      onSwipe={direction =>
-        direction === 'up'
-          ? lock.askToUnlock()
-          : navigation.navigate('Contacts')
-      }
+      directions={['up', 'down', 'right']}
+      onSwipe={direction => direction !== 'left' && swipes[direction]()}
       style={[styles.fill, safePadding]}
     >
-      <View style={styles.clock}>
-        <Fence>
-          <Clock />
-          <ChargingLine />
-        </Fence>
-      </View>
-      <View style={styles.bar}>
-        <UnlockHint />
+      <View style={styles.column}>
+        <View style={styles.bar}>
+          <PillButton
+            icon="magnifying-glass"
+            title="Search"
+            emphasis="glass"
+            onPress={() => navigation.navigate('Search')}
+            style={styles.search}
+          />
+        </View>
+        <View>
+          <Fence>
+            <Clock />
+          </Fence>
+          <Fence>
+            <ChargingLine />
+          </Fence>
+        </View>
+        <View style={styles.fill}>
+          <Fence>
+            <TopGroups
+              onOpenList={() => navigation.navigate('Notifications')}
+            />
+          </Fence>
+        </View>
+        <View style={styles.shelf}>
+          <Fence>
+            <MusicBar />
+          </Fence>
+          <Fence>
+            <Dock />
+          </Fence>
+        </View>
+        <View style={styles.bar}>
+          <RoundButton
+            emphasis="glass"
+            icon="user-group"
+            label="People"
+            onPress={swipes.right}
+          />
+          <RoundButton
+            emphasis="glass"
+            icon="sliders"
+            label="Tools"
+            onPress={swipes.down}
+          />
+          <UnlockHint />
+          <RoundButton
+            emphasis="glass"
+            icon="camera"
+            label="Camera"
+            onPress={() => navigation.navigate('Camera')}
+          />
+        </View>
       </View>
     </SwipeArea>
   );
@@ -38,6 +91,16 @@ export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  clock: { flex: 1, paddingTop: gap.xxl },
-  bar: { flexDirection: 'row' },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    gap: gap.sm,
+    width: '100%',
+    maxWidth: size.contentWidth,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.xs,
+  },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  search: { flex: 1, justifyContent: 'flex-start' },
+  shelf: { gap: gap.xs },
 });

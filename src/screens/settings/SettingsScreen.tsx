@@ -26,6 +26,16 @@ export function SettingsScreen({ navigation }: MainScreenProps<'Settings'>) {
             detail="Call, text or chat in one tap"
             onPress={() => navigation.navigate('People')}
           />
+          <LinkRow
+            icon="shapes"
+            title="Favourite apps"
+            onPress={() => navigation.navigate('Favourites')}
+          />
+          <LinkRow
+            icon="bell"
+            title="Notifications"
+            onPress={() => navigation.navigate('NotificationRules')}
+          />
         </Card>
         <Card title="More">
           <LinkRow

@@ -5,7 +5,6 @@ import { Card } from 'src/components/Card';
 import { ChoiceRow } from 'src/components/ChoiceRow';
 import { Explainer } from 'src/components/Explainer';
 import { Page } from 'src/components/Page';
-import { PillButton } from 'src/components/PillButton';
 import { Portrait } from 'src/components/Portrait';
 import { QueryField } from 'src/components/QueryField';
 import { TitledList } from 'src/components/Scroller';
@@ -19,6 +18,7 @@ import { useApp } from 'src/hooks/useApp';
 import { usePermission } from 'src/hooks/usePermission';
 import type { MainScreenProps } from 'src/types/navigation';
 import { AllowButton } from '../AllowButton';
+import { DoneButton } from '../DoneButton';
 import { EmptyPicker } from '../EmptyPicker';
 
 export function AddPeopleScreen({ navigation }: MainScreenProps<'AddPeople'>) {
@@ -81,13 +81,7 @@ export function AddPeopleScreen({ navigation }: MainScreenProps<'AddPeople'>) {
   return (
     <Page
       title="Add people"
-      footer={
-        <PillButton
-          label="Done"
-          title={`Done (${list.length} of ${MOST_PEOPLE})`}
-          onPress={navigation.goBack}
-        />
-      }
+      footer={<DoneButton chosen={list.length} most={MOST_PEOPLE} />}
     >
       <QueryField
         label="Search contacts"

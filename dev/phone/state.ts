@@ -1,8 +1,18 @@
 import type { PostedNotification } from 'src/domain/notifications/groups';
 import type { RingerMode } from 'src/domain/tools/tools';
 import type { Permission, PermissionState } from 'src/services/permissions';
+import type { Sources } from 'src/services/sources';
 import { sampleApps } from '../samples/apps';
 import { sampleContacts } from '../samples/people';
+
+export const SOURCE_MODES = [
+  'working',
+  'slow',
+  'empty',
+  'failing',
+  'refusing',
+] as const;
+type SourceMode = (typeof SOURCE_MODES)[number];
 
 /** Everything the simulated phone knows. It is plain JSON, so the preview can keep it. */
 export function freshPhone() {
@@ -53,6 +63,10 @@ export function freshPhone() {
     bluetooth: false,
     ringer: 'ring' as RingerMode,
     cameraInUse: null as string | null,
+
+    files: [] as string[],
+    locationOff: false,
+    sourceModes: {} as Partial<Record<keyof Sources, SourceMode>>,
   };
 }
 

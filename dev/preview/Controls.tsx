@@ -1,9 +1,11 @@
 import { useStore } from 'zustand';
 import { freshPhone, type PhoneState } from '../phone/state';
-import { onboardedPhone, SAMPLE_PIN } from '../samples/onboardedPhone';
+import { SAMPLE_PIN } from '../samples/onboardedPhone';
+import { samplePhone } from '../samples/samplePhone';
 import { GlanceControls } from './GlanceControls';
 import { PeopleControls } from './PeopleControls';
 import { PhoneControls } from './PhoneControls';
+import { SourceControls } from './SourceControls';
 import { Group, type ControlProps } from './widgets';
 
 export function Controls({ phone }: ControlProps) {
@@ -16,16 +18,17 @@ export function Controls({ phone }: ControlProps) {
       <h1>Veranda preview</h1>
       <Group title="Start from">
         <button onClick={() => swapFor(freshPhone())}>Fresh install</button>
-        <button onClick={() => swapFor(onboardedPhone())}>Sample phone</button>
+        <button onClick={() => swapFor(samplePhone())}>Sample phone</button>
         <span>Its PIN is {SAMPLE_PIN}</span>
       </Group>
       <PhoneControls phone={phone} />
       <PeopleControls phone={phone} />
       <GlanceControls phone={phone} />
+      <SourceControls phone={phone} />
       <Group title="The phone was asked to">
         <ol reversed start={log.length}>
           {log
-            .slice(-6)
+            .slice(-12)
             .reverse()
             .map((request, index) => (
               <li key={index}>{request}</li>

@@ -12,7 +12,7 @@ export function saved(state: object): string {
 }
 
 export function savedSettings(changes: Partial<Settings> = {}): string {
-  return saved({ ...defaultSettings, onboarded: true, ...changes });
+  return saved({ ...defaultSettings('C'), onboarded: true, ...changes });
 }
 
 export function withSecret(method: SecretMethod, secret: string) {

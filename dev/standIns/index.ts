@@ -9,9 +9,12 @@ import {
 import { createLockWindow } from './lockWindow';
 import { createAddressBook, createDialler } from './people';
 import { createPermissions } from './permissions';
+import { createPictures } from './pictures';
 import { createHasher, createKeychain } from './secrets';
+import { createSources } from './sources';
 import { createStorage, createSystem } from './system';
 import { createViewfinder } from './viewfinder';
+import { createWebPage } from './webPage';
 
 export function createStandIns(phone: Phone): Services {
   return {
@@ -27,6 +30,11 @@ export function createStandIns(phone: Phone): Services {
     media: createMedia(phone),
     apps: createApps(phone),
     tools: createTools(phone),
-    views: { Viewfinder: createViewfinder(phone) },
+    views: {
+      Viewfinder: createViewfinder(phone),
+      WebPage: createWebPage(phone),
+    },
+    pictures: createPictures(phone),
+    sources: createSources(phone),
   };
 }

@@ -3,6 +3,8 @@ import { version } from '../../package.json';
 import type { Phone } from '../phone/createPhone';
 import type { PhoneState } from '../phone/state';
 
+const isOnline = (state: PhoneState) => !state.airplaneMode;
+
 const batteryOf = (state: PhoneState) => ({
   pluggedIn: state.charging,
   percent: 64,
@@ -40,6 +42,18 @@ export function createSystem(phone: Phone): System {
       listener(batteryOf(phone.getState()));
       return phone.watch(batteryOf)(listener);
     },
+    onOnline(listener) {
+      listener(isOnline(phone.getState()));
+      return phone.watch(isOnline)(listener);
+    },
+    async locate() {
+      phone.demand('location');
+      if (phone.getState().locationOff) {
+        throw new Error('Location is switched off');
+      }
+      return { lat: 38.72, lon: -9.14 };
+    },
+    tempUnit: () => 'C',
     vibrate: () => phone.record('Vibrate'),
     async openSystemLockSettings() {
       if (

@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.md,
     paddingBottom: gap.sm,
   },
+  header: { gap: gap.sm },
 });
 
 const scrolling = {
@@ -30,7 +31,14 @@ export function Scroller(props: ScrollViewProps) {
 }
 
 export function LongList<Item>(props: FlatListProps<Item>) {
-  return <FlatList {...scrolling} windowSize={5} {...props} />;
+  return (
+    <FlatList
+      {...scrolling}
+      ListHeaderComponentStyle={styles.header}
+      windowSize={5}
+      {...props}
+    />
+  );
 }
 
 interface Titled {

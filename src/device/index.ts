@@ -1,13 +1,17 @@
+import { getUniqueId } from 'react-native-device-info';
+import { createHttpSources } from 'src/networking';
+import type { Services } from 'src/services';
 import { apps, media, notifications, tools } from './glance';
 import { lockWindow } from './lockWindow';
 import { addressBook, dialler } from './people';
 import { permissions } from './permissions';
+import { pictures } from './pictures';
 import { hasher, keychain } from './secrets';
 import { storage } from './storage';
 import { system } from './system';
 import { views } from './views';
 
-export const androidServices = {
+export const androidServices: Services = {
   lockWindow,
   keychain,
   hasher,
@@ -21,4 +25,6 @@ export const androidServices = {
   apps,
   tools,
   views,
+  pictures,
+  sources: createHttpSources(getUniqueId),
 };

@@ -1,10 +1,15 @@
 import { ToastAndroid, Vibration } from 'react-native';
 import { getVersion } from 'react-native-device-info';
-import { getCountry, uses24HourClock } from 'react-native-localize';
+import {
+  getCountry,
+  getTemperatureUnit,
+  uses24HourClock,
+} from 'react-native-localize';
 import type { System } from 'src/services/system';
 import NativeSystem from 'src/specs/NativeSystem';
 import { onBattery } from './battery';
 import { setLostPermissionAlert } from './lostPermissionAlert';
+import { locate, onOnline } from './surroundings';
 
 const TWO_BUZZES_MS = [0, 40, 60, 40];
 
@@ -21,6 +26,9 @@ export const system: System = {
   }),
   country: () => (NativeSystem.getSimCountry() || getCountry()).toUpperCase(),
   onBattery,
+  onOnline,
+  locate,
+  tempUnit: () => (getTemperatureUnit() === 'fahrenheit' ? 'F' : 'C'),
   vibrate: () => Vibration.vibrate(TWO_BUZZES_MS),
   openSystemLockSettings: () => NativeSystem.openSystemLockSettings(),
   showToast: text => ToastAndroid.show(text, ToastAndroid.LONG),

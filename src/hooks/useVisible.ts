@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Stop } from 'src/services/watch';
-import { isAwake } from 'src/store/phoneStore';
+import { FIRST_FRAME_MS, isAwake } from 'src/store/phoneStore';
 import { useApp } from './useApp';
 
 /** Whether someone can see this screen right now. */
@@ -11,7 +11,23 @@ export function useIsVisible(): boolean {
   return useIsFocused() && awake;
 }
 
-export function useWhileVisible(start: () => Stop | void) {
+/** Runs `start` while the phone is awake, once the first frame has had its turn. */
+export function useSoonAfterWaking(start: () => Stop, wanted: boolean) {
+  const running = useStore(useApp().phone, isAwake) && wanted;
+  useEffect(() => {
+    if (!running) {
+      return;
+    }
+    let stop: Stop | undefined;
+    const timer = setTimeout(() => (stop = start()), FIRST_FRAME_MS);
+    return () => {
+      clearTimeout(timer);
+      stop?.();
+    };
+  }, [running, start]);
+}
+
+export function useWhileVisible(start: () => Stop) {
   const visible = useIsVisible();
   useEffect(() => (visible ? start() : undefined), [visible, start]);
 }

@@ -5,6 +5,7 @@ import { ChooseChatAppScreen } from 'src/screens/contacts/ChooseChatAppScreen';
 import { ContactsScreen } from 'src/screens/contacts/ContactsScreen';
 import { BrokenScreen } from 'src/screens/lock/BrokenScreen';
 import { GlanceScreen } from 'src/screens/lock/GlanceScreen';
+import { NewsScreen } from 'src/screens/news/NewsScreen';
 import { NotificationsScreen } from 'src/screens/notifications/NotificationsScreen';
 import { SearchScreen } from 'src/screens/search/SearchScreen';
 import { CameraScreen } from 'src/screens/tools/CameraScreen';
@@ -41,6 +42,11 @@ export function LockStack() {
       <Screen name="Tools" getComponent={() => ToolsScreen} />
       <Screen name="Camera" getComponent={() => CameraScreen} />
       <Screen name="Search" getComponent={() => SearchScreen} />
+      <Screen
+        name="News"
+        getComponent={() => NewsScreen}
+        options={{ animation: 'slide_from_right' }}
+      />
     </Navigator>
   );
 }

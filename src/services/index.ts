@@ -2,6 +2,8 @@ import type { Apps, Media, Notifications, Tools } from './glance';
 import type { Hasher, Keychain, LockWindow } from './lock';
 import type { AddressBook, Dialler } from './people';
 import type { Permissions } from './permissions';
+import type { Pictures } from './pictures';
+import type { Sources } from './sources';
 import type { Storage, System } from './system';
 import type { Views } from './views';
 
@@ -20,4 +22,6 @@ export interface Services {
   apps: Apps;
   tools: Tools;
   views: Views;
+  pictures: Pictures;
+  sources: Sources;
 }

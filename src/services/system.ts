@@ -1,4 +1,5 @@
 import type { Uptime } from 'src/domain/lock/lockout';
+import type { TempUnit } from 'src/domain/sources/weather';
 import type { WallClock } from 'src/domain/time/wallClock';
 import type { Watch } from './watch';
 
@@ -20,6 +21,10 @@ export interface System {
   country(): string;
   /** Reports the present state first, then each change. */
   onBattery: Watch<Battery>;
+  /** Reports the present state first, then each change. */
+  onOnline: Watch<boolean>;
+  locate(): Promise<{ lat: number; lon: number }>;
+  tempUnit(): TempUnit;
   vibrate(): void;
   openSystemLockSettings(): void;
   /** A short message that shows over any app. */

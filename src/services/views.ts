@@ -11,7 +11,20 @@ export interface ViewfinderProps {
   onError(): void;
 }
 
+export interface WebHistory {
+  goBack(): void;
+}
+
+export interface WebPageProps {
+  ref: Ref<WebHistory>;
+  url: string;
+  onProgress(fraction: number): void;
+  onNavigate(page: { url: string; canGoBack: boolean }): void;
+  onError(): void;
+}
+
 export interface Views {
+  WebPage: ComponentType<WebPageProps>;
   /** Holds the camera for as long as it is mounted. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }

@@ -3,18 +3,20 @@ import type { Services } from 'src/services';
 import type { HandoffStore } from './handoffStore';
 import type { MusicStore } from './musicStore';
 import type { NoticeStore } from './noticeStore';
+import type { PointStore } from './pointStore';
 import type { ReachStore } from './reachStore';
 
 interface Peers {
   notices: NoticeStore;
   handoff: HandoffStore;
   reach: ReachStore;
+  points: PointStore;
   music: MusicStore;
 }
 
 function carryOut(
   action: LockAction,
-  { apps, notifications, tools }: Services,
+  { apps, notifications, tools, sources }: Services,
   peers: Peers,
 ): Promise<void> | void {
   switch (action.kind) {
@@ -40,6 +42,11 @@ function carryOut(
       return tools.setBluetooth(action.on);
     case 'ringer':
       return tools.setRinger(action.mode);
+    case 'story':
+      return peers.handoff.read(action.link);
+    case 'webSearch':
+      peers.handoff.read(sources.suggest.resultsPage(action.query));
+      return peers.points.countOpenedSearch();
     case 'settings':
       return peers.handoff.open({ name: action.page });
   }

@@ -20,16 +20,8 @@ export function createPhoneListStore<Item>(
   { nameOf, isSearchable = () => true }: ListOptions<Item>,
 ) {
   function holding(items: Item[]) {
-    let find: ListState<Item>['search'] | undefined;
-    // Most wakes search nothing, so sorting waits for the first search.
-    function search(query: string) {
-      find ??= createNameSearch(
-        sortByName(items.filter(isSearchable), nameOf),
-        nameOf,
-      );
-      return find(query);
-    }
-    return { items, search };
+    const searchable = sortByName(items.filter(isSearchable), nameOf);
+    return { items, search: createNameSearch(searchable, nameOf) };
   }
   const store = createStore<ListState<Item>>(() => ({
     status: 'loading',

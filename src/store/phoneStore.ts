@@ -3,7 +3,7 @@ import type { Services } from 'src/services';
 import type { LockStatus } from 'src/services/lock';
 import type { Stop } from 'src/services/watch';
 
-const FIRST_FRAME_MS = 200;
+export const FIRST_FRAME_MS = 200;
 
 export interface PhoneState extends LockStatus {
   /** Counts screen-offs. Whatever is keyed by it starts afresh after each. */

@@ -1,24 +1,38 @@
-import { boolean, object } from 'yup';
+import { array, boolean, object, string, type InferType } from 'yup';
+import { NEWS_CATEGORIES } from 'src/domain/sources/news';
+import { WALLPAPER_SOURCES } from 'src/domain/sources/wallpaper';
+import { TEMP_UNITS, type TempUnit } from 'src/domain/sources/weather';
 import type { Services } from 'src/services';
 import { createSavedStore } from './savedStore';
 
-export interface Settings {
-  onboarded: boolean;
-  showMessageText: boolean;
+const schema = object({
+  onboarded: boolean().required(),
+  showMessageText: boolean().required(),
+  wallpaperSource: string().oneOf(WALLPAPER_SOURCES).required(),
+  ownImageUri: string().nullable().defined(),
+  tempUnit: string().oneOf(TEMP_UNITS).required(),
+  newsCategories: array(string().oneOf(NEWS_CATEGORIES).required())
+    .min(1)
+    .required(),
+});
+
+export type Settings = InferType<typeof schema>;
+
+export function defaultSettings(tempUnit: TempUnit): Settings {
+  return {
+    onboarded: false,
+    showMessageText: false,
+    wallpaperSource: 'daily',
+    ownImageUri: null,
+    tempUnit,
+    newsCategories: [...NEWS_CATEGORIES],
+  };
 }
 
-export const defaultSettings: Settings = {
-  onboarded: false,
-  showMessageText: false,
-};
-
-export function createSettingsStore({ storage }: Services) {
-  return createSavedStore<Settings>(storage, {
+export function createSettingsStore({ storage, system }: Services) {
+  return createSavedStore(storage, {
     key: 'settings',
-    schema: object({
-      onboarded: boolean().required(),
-      showMessageText: boolean().required(),
-    }),
-    initial: defaultSettings,
+    schema,
+    initial: defaultSettings(system.tempUnit()),
   });
 }

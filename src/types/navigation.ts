@@ -12,6 +12,7 @@ export type LockRoutes = {
   Tools: undefined;
   Camera: undefined;
   Search: undefined;
+  News: undefined;
 };
 
 export type MainRoutes = {
@@ -30,6 +31,11 @@ export type MainRoutes = {
   ChooseApps: undefined;
   NotificationRules: undefined;
   Rule: { app: InstalledApp };
+  Wallpaper: undefined;
+  Weather: undefined;
+  NewsCategories: undefined;
+  Rewards: undefined;
+  Reader: { url: string };
 };
 
 export type LockScreenProps<Name extends keyof LockRoutes> =

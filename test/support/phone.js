@@ -36,7 +36,10 @@ export function mount(state, replace = () => ({})) {
 }
 
 // Long enough for the work that follows the first frame.
-const settle = () => pass(250);
+async function settle() {
+  await pass(0);
+  await pass(250);
+}
 
 export async function start(state, replace) {
   const phone = mount(state, replace);
@@ -50,15 +53,17 @@ export const startLocked = (changes, replace) =>
 export const startInSettings = (changes, replace) =>
   startLocked({ locked: false, openApp: 'Veranda', ...changes }, replace);
 
-export async function relock(phone) {
+export async function relock(phone, darkForMs = 0) {
   await happen(phone.sleep);
+  await pass(darkForMs);
   await happen(phone.wake);
   await settle();
 }
 
 export const change = (phone, state) => happen(() => phone.setState(state));
 export const isLocked = phone => phone.getState().locked;
-export const asked = (phone, pattern = /./) =>
+/** What the phone was asked to do. Network requests are left out unless `pattern` wants them. */
+export const asked = (phone, pattern = /^(?!Fetch)/) =>
   phone.getState().log.filter(line => pattern.test(line));
 
 export const button = name => screen.getByRole('button', { name });
@@ -91,6 +96,21 @@ export async function press(...names) {
 
 export const type = (label, words) =>
   happen(() => fireEvent.changeText(screen.getByLabelText(label), words));
+
+export async function searchTheWebFor(query) {
+  await press('Search');
+  await type('People, apps and the web', query);
+  await happen(() =>
+    fireEvent(
+      screen.getByLabelText('People, apps and the web'),
+      'submitEditing',
+    ),
+  );
+}
+
+/** The name of the file behind the lock screen, or null for the gradient. */
+export const wallpaper = () =>
+  screen.queryByTestId('wallpaper')?.props.source.uri.split('#')[1] ?? null;
 
 export const enterPin = (pin = SAMPLE_PIN) => press(...pin);
 

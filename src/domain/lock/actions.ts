@@ -3,7 +3,12 @@ import { chatAppName, type ChatApp } from '../contacts/chatApps';
 import type { MediaCommand, RingerMode, Toggle } from '../tools/tools';
 
 export type SettingsPage =
-  'Permissions' | 'UnlockMethod' | 'People' | 'AddPeople' | 'NotificationRules';
+  | 'Permissions'
+  | 'UnlockMethod'
+  | 'People'
+  | 'AddPeople'
+  | 'Weather'
+  | 'NotificationRules';
 
 export interface Recipient {
   id: string;
@@ -20,6 +25,8 @@ export type LockAction =
   | { kind: 'media'; command: MediaCommand }
   | { kind: Toggle; on: boolean }
   | { kind: 'ringer'; mode: RingerMode }
+  | { kind: 'story'; link: string }
+  | { kind: 'webSearch'; query: string }
   | { kind: 'settings'; page: SettingsPage };
 
 const ALLOWED_WHILE_LOCKED: LockAction['kind'][] = [
@@ -39,6 +46,7 @@ const settingsPurposes: Record<SettingsPage, string> = {
   AddPeople: 'choose your people',
   UnlockMethod: 'choose how to unlock',
   NotificationRules: 'set up notifications',
+  Weather: 'set up weather',
 };
 
 const toggleNames: Record<Toggle, string> = {
@@ -69,6 +77,10 @@ export function purposeOf(action: LockAction): string {
       return `turn ${toggleNames[action.kind]} ${action.on ? 'on' : 'off'}`;
     case 'ringer':
       return `set the ringer to ${action.mode}`;
+    case 'story':
+      return 'read the story';
+    case 'webSearch':
+      return `search for “${action.query}”`;
     case 'settings':
       return settingsPurposes[action.page];
   }

@@ -13,6 +13,7 @@ import { Clock } from './Clock';
 import { Dock } from './Dock';
 import { MusicBar } from './MusicBar';
 import { UnlockHint } from './UnlockHint';
+import { WeatherChip } from './WeatherChip';
 
 export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
   const { lock } = useApp();
@@ -20,14 +21,15 @@ export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
   const swipes = {
     up: () => lock.askToUnlock(),
     down: () => navigation.navigate('Tools'),
+    left: () => navigation.navigate('News'),
     right: () => navigation.navigate('Contacts'),
   };
 
   return (
     <SwipeArea
       name="Lock screen"
-      directions={['up', 'down', 'right']}
-      onSwipe={direction => direction !== 'left' && swipes[direction]()}
+      directions={['up', 'down', 'left', 'right']}
+      onSwipe={direction => swipes[direction]()}
       style={[styles.fill, safePadding]}
     >
       <View style={styles.column}>
@@ -39,6 +41,9 @@ export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
             onPress={() => navigation.navigate('Search')}
             style={styles.search}
           />
+          <Fence>
+            <WeatherChip />
+          </Fence>
         </View>
         <View>
           <Fence>
@@ -77,6 +82,12 @@ export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
             onPress={swipes.down}
           />
           <UnlockHint />
+          <RoundButton
+            emphasis="glass"
+            icon="newspaper"
+            label="News"
+            onPress={swipes.left}
+          />
           <RoundButton
             emphasis="glass"
             icon="camera"

@@ -12,11 +12,27 @@ import type { Contact, Person } from 'src/domain/contacts/contact';
 import { useApp } from 'src/hooks/useApp';
 import { PersonCard } from 'src/screens/contacts/PersonCard';
 import { usePeopleSearch } from 'src/screens/contacts/usePeopleSearch';
+import { useSuggestions } from './useSuggestions';
 
-type Result = Person | Contact | InstalledApp;
+// Short sections keep all three in sight. More letters bring the rest, and the People panel lists all.
+const MOST_PER_SECTION = 4;
+
+type Result = Person | Contact | InstalledApp | string;
 
 function ResultCard({ result }: { result: Result }) {
   const { lock } = useApp();
+  if (typeof result === 'string') {
+    return (
+      <Card>
+        <LinkRow
+          icon="globe"
+          title={result}
+          label={`Search the web for ${result}`}
+          onPress={() => lock.run({ kind: 'webSearch', query: result })}
+        />
+      </Card>
+    );
+  }
   if ('packageName' in result) {
     return (
       <Card>
@@ -33,16 +49,18 @@ function ResultCard({ result }: { result: Result }) {
 }
 
 export function SearchScreen() {
-  const { appList } = useApp();
+  const { appList, lock } = useApp();
   const [typed, setTyped] = useState('');
   const query = typed.trim();
   const people = usePeopleSearch(query);
   const searchApps = useStore(appList, state => state.search);
+  const suggestions = useSuggestions(query);
 
   const sections = query
     ? [
-        { title: 'Contacts', data: people },
-        { title: 'Apps', data: searchApps(query) },
+        { title: 'Contacts', data: people.slice(0, MOST_PER_SECTION) },
+        { title: 'Apps', data: searchApps(query).slice(0, MOST_PER_SECTION) },
+        { title: 'Web', data: suggestions },
       ]
     : [];
 
@@ -53,6 +71,7 @@ export function SearchScreen() {
         autoFocus
         value={typed}
         onChangeText={setTyped}
+        onSubmitEditing={() => query && lock.run({ kind: 'webSearch', query })}
       />
       <TitledList<Result>
         sections={sections}
@@ -60,7 +79,8 @@ export function SearchScreen() {
         ListEmptyComponent={
           <Explainer
             icon="magnifying-glass"
-            title={query ? 'Nothing found' : 'Start typing'}
+            title={query ? 'Nothing on this phone' : 'Start typing'}
+            text="The keyboard’s search key looks on the web."
           />
         }
       />

@@ -4,6 +4,7 @@ import { Footnote } from 'src/components/Footnote';
 import { LinkRow } from 'src/components/LinkRow';
 import { Page } from 'src/components/Page';
 import { Scroller } from 'src/components/Scroller';
+import { programmeIn } from 'src/domain/sources/rewards';
 import { useApp } from 'src/hooks/useApp';
 import { PERMISSIONS } from 'src/services/permissions';
 import type { MainScreenProps } from 'src/types/navigation';
@@ -36,8 +37,30 @@ export function SettingsScreen({ navigation }: MainScreenProps<'Settings'>) {
             title="Notifications"
             onPress={() => navigation.navigate('NotificationRules')}
           />
+          <LinkRow
+            icon="image"
+            title="Wallpaper"
+            onPress={() => navigation.navigate('Wallpaper')}
+          />
+          <LinkRow
+            icon="newspaper"
+            title="News"
+            onPress={() => navigation.navigate('NewsCategories')}
+          />
+          <LinkRow
+            icon="cloud-sun"
+            title="Weather"
+            onPress={() => navigation.navigate('Weather')}
+          />
         </Card>
         <Card title="More">
+          {programmeIn(services.system.country()) && (
+            <LinkRow
+              icon="gift"
+              title="Rewards"
+              onPress={() => navigation.navigate('Rewards')}
+            />
+          )}
           <LinkRow
             icon="shield-halved"
             title="Permissions"

@@ -33,6 +33,10 @@
     <uses-permission android:name="android.permission.BLUETOOTH_ADMIN" android:maxSdkVersion="30" />
     <!-- Local weather. -->
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+    <!-- The data sources and the reader. -->
+    <uses-permission android:name="android.permission.INTERNET" />
+    <!-- Holds requests back while offline. -->
+    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
 
     <!-- The permissions above would otherwise make each of these required. -->
     <uses-feature android:name="android.hardware.bluetooth" android:required="false" />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppIcon } from 'src/components/AppIcon';
 import { Card } from 'src/components/Card';
@@ -13,7 +12,6 @@ import type { InstalledApp } from 'src/domain/apps/app';
 import { useApp } from 'src/hooks/useApp';
 import { useSetting } from 'src/hooks/useSetting';
 import { categoryCopy } from 'src/screens/notifications/categoryCopy';
-import { gap } from 'src/theme';
 import type { MainScreenProps } from 'src/types/navigation';
 import { EmptyPicker } from '../EmptyPicker';
 import { PermissionBanner } from '../PermissionBanner';
@@ -39,7 +37,7 @@ function RuleCard({ app, onPress }: { app: InstalledApp; onPress(): void }) {
 function Privacy() {
   const [showMessageText, setShowMessageText] = useSetting('showMessageText');
   return (
-    <View style={styles.stack}>
+    <>
       <PermissionBanner
         permission="notifications"
         text="Veranda needs notification access to show them."
@@ -54,7 +52,7 @@ function Privacy() {
         />
       </Card>
       <SectionTitle>Rules by app</SectionTitle>
-    </View>
+    </>
   );
 }
 
@@ -89,7 +87,3 @@ export function NotificationRulesScreen({
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: gap.sm },
-});

@@ -1,0 +1,11 @@
+import { calendarDay, type WallClock } from '../time/wallClock';
+
+export type Freshness = (fetchedAt: number, clock: WallClock) => boolean;
+
+/** A date in the future means the clock was moved, so it counts as stale. */
+export function youngerThan(ms: number): Freshness {
+  return (fetchedAt, { now }) => fetchedAt <= now && now - fetchedAt < ms;
+}
+
+export const fromToday: Freshness = (fetchedAt, clock) =>
+  calendarDay(clock, fetchedAt) === calendarDay(clock);

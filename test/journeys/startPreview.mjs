@@ -10,4 +10,5 @@ export default async function startPreview() {
   await server.listen();
   process.env.PREVIEW_URL = server.resolvedUrls.local[0];
   global.previewServer = server;
+  return server;
 }

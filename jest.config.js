@@ -5,7 +5,7 @@ const transform = {
   ],
 };
 const transformIgnorePatterns = [
-  'node_modules/(?!(@?react-native|@react-navigation|@noble|standard-navigation))',
+  'node_modules/(?!(@?react-native|@react-navigation|@noble|@exodus|standard-navigation))',
 ];
 
 module.exports = {

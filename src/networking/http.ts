@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import axios, { type AxiosRequestConfig } from 'axios';
 import type { Schema } from 'yup';
 
@@ -9,13 +10,15 @@ const IMAGE_TIMEOUT_MS = 60_000;
 export const http = axios.create({ timeout: 10_000, withCredentials: false });
 
 /** React Native's adapter ignores `maxContentLength`, so the limit is held on download progress. */
-async function request<Body>(config: AxiosRequestConfig, mostBytes: number) {
+async function request(config: AxiosRequestConfig, mostBytes: number) {
   if (!config.url) {
     throw new Error('This source has no address');
   }
   const controller = new AbortController();
-  return http.request<Body>({
+  const { data, headers } = await http.request<ArrayBuffer>({
     ...config,
+    // As text, React Native would drop every chunk that holds one bad byte.
+    responseType: 'arraybuffer',
     signal: controller.signal,
     onDownloadProgress({ loaded, total = 0 }) {
       if (Math.max(loaded, total) > mostBytes) {
@@ -23,14 +26,16 @@ async function request<Body>(config: AxiosRequestConfig, mostBytes: number) {
       }
     },
   });
+  // Progress counts the bytes before they are unzipped.
+  if (data.byteLength > mostBytes) {
+    throw new Error('The reply is too large');
+  }
+  return { bytes: new Uint8Array(data), type: String(headers['content-type']) };
 }
 
 export async function requestText(config: AxiosRequestConfig): Promise<string> {
-  const reply = await request<string>(
-    { ...config, responseType: 'text' },
-    MOST_TEXT_BYTES,
-  );
-  return reply.data;
+  const { bytes, type } = await request(config, MOST_TEXT_BYTES);
+  return new TextDecoder(/charset="?([\w-]+)/i.exec(type)?.[1]).decode(bytes);
 }
 
 export async function requestJson<Shape>(
@@ -43,12 +48,12 @@ export async function requestJson<Shape>(
 }
 
 export async function requestImage(url: string): Promise<Uint8Array> {
-  const { headers, data } = await request<ArrayBuffer>(
-    { url, responseType: 'arraybuffer', timeout: IMAGE_TIMEOUT_MS },
+  const { bytes, type } = await request(
+    { url, timeout: IMAGE_TIMEOUT_MS },
     MOST_IMAGE_BYTES,
   );
-  if (!String(headers['content-type']).startsWith('image/')) {
+  if (!type.startsWith('image/')) {
     throw new Error('The reply is not an image');
   }
-  return new Uint8Array(data);
+  return bytes;
 }

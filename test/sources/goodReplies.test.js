@@ -109,15 +109,21 @@ describe('cricket', () => {
   });
 });
 
-test('news comes from its category’s address', async () => {
-  site.reply(
-    '<rss version="2.0"><channel><item><title>Café</title><link>https://a.example/1</link></item></channel></rss>',
-    'text/xml',
-  );
-  const stories = await createNewsSource({ sports: `${site.url}/sport` }).fetch(
-    'sports',
-  );
-  expect(stories).toMatchObject([{ title: 'Café', category: 'sports' }]);
+test.each([
+  ['in UTF-8', 'utf8', 'text/xml', 'Café'],
+  [
+    'in the charset of its header',
+    'latin1',
+    'text/xml; charset=ISO-8859-1',
+    'Café',
+  ],
+  ['with a bad byte', 'latin1', 'text/xml', 'Caf\ufffd'],
+])('news arrives %s', async (_, encoding, type, title) => {
+  const feed =
+    '<rss version="2.0"><channel><item><title>Café</title><link>https://a.example/1</link></item></channel></rss>';
+  site.reply(Buffer.from(feed, encoding), type);
+  const stories = await createNewsSource({ sports: site.url }).fetch('sports');
+  expect(stories).toMatchObject([{ title, category: 'sports' }]);
 });
 
 describe('search', () => {

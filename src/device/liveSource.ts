@@ -9,15 +9,15 @@ interface WatchableModule<State> {
 
 /** The module listens to Android only while its one store listens to the module. */
 export function liveSource<State>(
-  module: WatchableModule<State>,
+  native: WatchableModule<State>,
 ): LiveSource<State> {
   return {
-    read: () => module.read(),
+    read: () => native.read(),
     onChange(listener) {
-      const subscription = module.onChange(listener);
-      module.setWatching(true);
+      const subscription = native.onChange(listener);
+      native.setWatching(true);
       return () => {
-        module.setWatching(false);
+        native.setWatching(false);
         subscription.remove();
       };
     },

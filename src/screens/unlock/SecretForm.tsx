@@ -72,7 +72,7 @@ export function SecretForm({
             {title}
           </Label>
           <Label
-            aria-live={entry.disabled ? 'off' : 'polite'}
+            accessibilityLiveRegion={entry.disabled ? 'none' : 'polite'}
             kind="small"
             ink={reason ? 'dangerText' : 'mutedText'}
             centred

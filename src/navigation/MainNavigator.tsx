@@ -2,6 +2,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
   type InitialState,
+  type NavigationState,
 } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,9 @@ import { usePalette } from 'src/theme';
 import type { MainRoutes } from 'src/types/navigation';
 import { MainStack } from './MainStack';
 import { seeThroughTheme } from './seeThroughTheme';
+
+// A flow that asks for the secret ends at screen-off. Restored, it would act on a later proof.
+const NEVER_RESTORED = ['UnlockMethod', 'TurnOff'];
 
 interface Props {
   /** Where the user was, kept while the stack is unmounted. */
@@ -32,6 +36,12 @@ function MainNavigation({ place }: Props) {
   }, [destination, handoff, navigation]);
   useEffect(goToDestination, [goToDestination]);
 
+  function rememberPlace(state?: NavigationState) {
+    if (!state?.routes.some(({ name }) => NEVER_RESTORED.includes(name))) {
+      place.current = state;
+    }
+  }
+
   useBack('main', () => {
     if (navigation.canGoBack()) {
       navigation.goBack();
@@ -45,7 +55,7 @@ function MainNavigation({ place }: Props) {
       ref={navigation}
       theme={seeThroughTheme}
       initialState={place.current}
-      onStateChange={state => (place.current = state)}
+      onStateChange={rememberPlace}
       onReady={goToDestination}
     >
       <MainStack />
@@ -57,7 +67,7 @@ function MainNavigation({ place }: Props) {
 /** Draws nothing while Veranda is locked or the screen is off, which also forgets typed secrets. */
 export function MainNavigator() {
   const { phone } = useApp();
-  const open = useStore(phone, ({ screenOn, locked }) => screenOn && !locked);
+  const open = useStore(phone, state => state.mainInUse);
   const place = useRef<InitialState>(undefined);
   const { page } = usePalette();
   return (

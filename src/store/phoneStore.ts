@@ -8,23 +8,30 @@ export const FIRST_FRAME_MS = 200;
 export interface PhoneState extends LockStatus {
   /** Counts screen-offs. Whatever is keyed by it starts afresh after each. */
   sleeps: number;
+  /** The main window has come to the front since the phone last locked or slept. */
+  mainInUse: boolean;
 }
 
 export function isAwake({ screenOn, front }: LockStatus): boolean {
   return screenOn && front !== 'none';
 }
 
+function withStatus(status: LockStatus, before?: PhoneState): PhoneState {
+  const { screenOn, locked, front } = status;
+  const fellAsleep = before?.screenOn && !screenOn;
+  return {
+    ...status,
+    sleeps: (before?.sleeps ?? 0) + (fellAsleep ? 1 : 0),
+    mainInUse:
+      screenOn && !locked && (front === 'main' || before?.mainInUse === true),
+  };
+}
+
 export function createPhoneStore({ lockWindow, system }: Services) {
-  const store = createStore<PhoneState>(() => ({
-    ...lockWindow.status(),
-    sleeps: 0,
-  }));
+  const store = createStore(() => withStatus(lockWindow.status()));
 
   lockWindow.onStatus(status =>
-    store.setState(({ screenOn, sleeps }) => ({
-      ...status,
-      sleeps: screenOn && !status.screenOn ? sleeps + 1 : sleeps,
-    })),
+    store.setState(before => withStatus(status, before)),
   );
 
   /** Calls `react` with the present value, then whenever it changes. */

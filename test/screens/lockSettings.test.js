@@ -121,6 +121,7 @@ test('a screen-off in the change flow asks for the secret again', async () => {
   await press('Unlock method');
   await enterPin();
   await relock(phone);
+  await press('Unlock method');
   expect(heading('Confirm it’s you')).toBeOnTheScreen();
 });
 
@@ -152,4 +153,13 @@ test('losing the display permission raises an alert', async () => {
 
   await happen(phone.openVeranda);
   expect(button('Allow Display over other apps')).toBeOnTheScreen();
+});
+
+test('"Forgot?" does not finish a turn-off that was left halfway', async () => {
+  const phone = await startInSettings({ hasSystemLock: true });
+  await choose('switch', 'Lock screen');
+  await relock(phone);
+  await press('Unlock', 'Forgot?', 'Use fingerprint');
+  expect(phone.getState().lockEnabled).toBe(true);
+  expect(button('Pattern')).toBeOnTheScreen();
 });

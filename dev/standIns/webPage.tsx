@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
+import { Explainer } from 'src/components/Explainer';
 import type { WebPageProps } from 'src/services/views';
 import type { Phone } from '../phone/createPhone';
-import { SystemScreen } from '../phone/SystemScreen';
 
 const LOAD_MS = 600;
 
@@ -18,6 +18,6 @@ export function createWebPage(phone: Phone) {
       return () => clearTimeout(timer);
     }, [url, onProgress]);
 
-    return <SystemScreen title={url} />;
+    return <Explainer icon="globe" title="Simulated web page" text={url} />;
   };
 }

@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: gap.lg,
-    padding: gap.lg,
+    padding: gap.xl,
   },
 });

@@ -4,7 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useApp } from 'src/hooks/useApp';
 import type { Notice } from 'src/store/noticeStore';
-import { corner, gap, motion, size, usePalette } from 'src/theme';
+import {
+  corner,
+  darkPalette,
+  PaletteContext,
+  gap,
+  motion,
+  size,
+  usePalette,
+} from 'src/theme';
 import { Label } from './Label';
 import { PillButton } from './PillButton';
 
@@ -31,7 +39,12 @@ function NoticeBar({ text, undo }: Notice) {
 }
 
 const layouts: ToastConfig = {
-  notice: ({ isVisible, props }) => isVisible && <NoticeBar {...props} />,
+  notice: ({ isVisible, props }) =>
+    isVisible && (
+      <PaletteContext value={darkPalette}>
+        <NoticeBar {...props} />
+      </PaletteContext>
+    ),
 };
 
 export function NoticeHost() {
@@ -51,7 +64,7 @@ export function NoticeHost() {
     <Toast
       config={layouts}
       position="bottom"
-      bottomOffset={bottom + size.key}
+      bottomOffset={bottom + size.hero}
       visibilityTime={motion.notice}
     />
   );

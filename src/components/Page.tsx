@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.sm,
   },
   indent: { paddingHorizontal: gap.lg },
-  footer: { gap: gap.sm, paddingHorizontal: gap.lg, paddingVertical: gap.sm },
+  footer: { gap: gap.sm, paddingHorizontal: gap.md, paddingVertical: gap.sm },
 });

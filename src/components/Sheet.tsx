@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { corner, gap, scrim, usePalette } from 'src/theme';
 import { Label } from './Label';
 import { Scroller } from './Scroller';
@@ -16,6 +17,8 @@ export function Sheet({ title, children }: Props) {
   const navigation = useNavigation();
   const { floating } = usePalette();
   const { bottom } = useSafeAreaInsets();
+  // A notice would cover the choices.
+  useEffect(() => Toast.hide(), []);
   return (
     <View style={styles.screen}>
       <Pressable

@@ -45,7 +45,7 @@ export function createStores(given: Services) {
   const secret = createSecretStore(services, attempts);
   const permissions = createPermissionStore(services, phone);
   const handoff = createHandoffStore(services);
-  const addressBook = createAddressBookStore(services, phone);
+  const addressBook = createAddressBookStore(services, phone, permissions);
   const appList = createAppListStore(services, phone);
   const people = createPeopleStore(services, { addressBook, notices });
 

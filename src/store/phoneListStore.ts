@@ -36,6 +36,9 @@ export function createPhoneListStore<Item>(
         return;
       }
       wantedRevision = revision;
+      if (store.getState().status === 'failed') {
+        store.setState({ status: 'loading' });
+      }
       const items = await source.read();
       if (revision === wantedRevision) {
         store.setState({ status: 'ready', ...holding(items) });

@@ -57,8 +57,8 @@ export const lightPalette: Palette = {
 export const glassPalette: Palette = {
   ...darkPalette,
   page: '#0A0E1AC7',
-  surface: '#111827C7',
-  raised: '#2B3648D9',
+  surface: '#1F293BD1',
+  raised: '#313D52E3',
   floating: '#111827',
   outline: '#9CA3AF',
   text: '#FFFFFF',

@@ -58,7 +58,6 @@ test('the list is searchable', async () => {
 test('granting access fills the list', async () => {
   await openPicker({ contacts: [ana], permissions: { contacts: 'denied' } });
   await press('Allow Contacts', 'Grant');
-  await pass(250);
   expect(labels('checkbox')).toEqual(['Ana']);
 });
 

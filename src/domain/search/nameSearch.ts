@@ -1,5 +1,21 @@
 import { fold } from './fold';
 
+interface Names<T> {
+  items: T[];
+  texts: string[];
+}
+
+function containing<T>(part: string, { items, texts }: Names<T>): Names<T> {
+  const found: Names<T> = { items: [], texts: [] };
+  texts.forEach((text, index) => {
+    if (text.includes(part)) {
+      found.items.push(items[index]);
+      found.texts.push(text);
+    }
+  });
+  return found;
+}
+
 /** A space before every word turns "starts a word" into a plain substring test. */
 function searchableText(name: string): string {
   const words = ' ' + fold(name);
@@ -17,26 +33,25 @@ export function createNameSearch<T>(
   items: T[],
   nameOf: (item: T) => string,
 ): (query: string) => T[] {
-  let entries: { item: T; text: string }[] | undefined;
-  let last: { typed: string; found: NonNullable<typeof entries> } | undefined;
+  let everything: Names<T> | undefined;
+  let last: { typed: string; found: Names<T> } | undefined;
 
   return query => {
     const typed = fold(query).replaceAll("'", '').trim();
     if (!typed) {
       return query.trim() ? [] : items;
     }
-    entries ??= items.map(item => ({
-      item,
-      text: searchableText(nameOf(item)),
-    }));
+    everything ??= {
+      items,
+      texts: items.map(item => searchableText(nameOf(item))),
+    };
 
     // A longer query can only narrow what the last one found.
-    let found = last && typed.startsWith(last.typed) ? last.found : entries;
+    let found = last && typed.startsWith(last.typed) ? last.found : everything;
     for (const word of new Set(typed.split(' '))) {
-      const wordStart = ' ' + word;
-      found = found.filter(entry => entry.text.includes(wordStart));
+      found = containing(' ' + word, found);
     }
     last = { typed, found };
-    return found.map(entry => entry.item);
+    return found.items;
   };
 }

@@ -9,30 +9,14 @@ import {
   type Person,
 } from 'src/domain/contacts/contact';
 import { personFrom } from 'src/domain/contacts/phoneNumber';
-import { timeAgo } from 'src/domain/time/wallClock';
 import { useApp } from 'src/hooks/useApp';
-import { useClock } from 'src/hooks/useClock';
 import { gap, size } from 'src/theme';
 import { ReachButtons } from './ReachButtons';
+import { StatusLine } from './StatusLine';
 
 interface Props {
   /** An address-book row has its numbers parsed here, once it is on screen. */
   entry: Person | Contact;
-}
-
-function StatusLine({
-  person: { phoneE164, lastUsed, number },
-}: {
-  person: Person;
-}) {
-  const reached = useClock(
-    clock => lastUsed && `Reached ${timeAgo(clock, Date.parse(lastUsed))}`,
-  );
-  return (
-    <Label kind="caption" ink={phoneE164 ? 'mutedText' : 'warningText'}>
-      {phoneE164 ? (reached ?? number.label) : 'Number isn’t valid'}
-    </Label>
-  );
 }
 
 export const PersonCard = memo(function PersonCardView({ entry }: Props) {

@@ -4,6 +4,7 @@ import { Gradient } from 'src/components/Gradient';
 import { useApp } from 'src/hooks/useApp';
 import { useWallpaper } from 'src/hooks/useWallpaper';
 import { duskGradient, scrim, size, typeScale } from 'src/theme';
+import { useClockMargin } from './useClockMargin';
 
 const dusk = duskGradient.map(colour => ({ colour, opacity: 1 }));
 
@@ -36,6 +37,7 @@ function Scrim() {
   const underClock =
     top +
     size.key +
+    useClockMargin() +
     clock.lineHeight +
     (subheading.lineHeight + caption.lineHeight) * fontScale;
   return (

@@ -13,11 +13,13 @@ import { Clock } from './Clock';
 import { Dock } from './Dock';
 import { MusicBar } from './MusicBar';
 import { UnlockHint } from './UnlockHint';
+import { useClockMargin } from './useClockMargin';
 import { WeatherChip } from './WeatherChip';
 
 export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
   const { lock } = useApp();
   const safePadding = useSafePadding();
+  const clockMargin = useClockMargin();
   const swipes = {
     up: () => lock.askToUnlock(),
     down: () => navigation.navigate('Tools'),
@@ -45,7 +47,7 @@ export function GlanceScreen({ navigation }: LockScreenProps<'Home'>) {
             <WeatherChip />
           </Fence>
         </View>
-        <View>
+        <View style={{ marginVertical: clockMargin }}>
           <Fence>
             <Clock />
           </Fence>

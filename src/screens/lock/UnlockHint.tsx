@@ -10,7 +10,12 @@ export function UnlockHint() {
   return (
     <Tappable label="Unlock" onPress={lock.askToUnlock} style={styles.hint}>
       <Glyph name="chevron-up" />
-      <Label kind="caption" centred>
+      <Label
+        kind="caption"
+        centred
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+      >
         Swipe to unlock
       </Label>
     </Tappable>

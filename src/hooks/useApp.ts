@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import type { Services } from 'src/services';
 import type { Stores } from 'src/store';
 
-export interface AppScope extends Stores {
+interface AppScope extends Stores {
   services: Services;
 }
 

@@ -31,7 +31,7 @@ export interface Person {
 export const LINK_STATES = ['linked', 'contactGone', 'numberGone'] as const;
 
 /** What the address book said about a person when it was last read. */
-export interface ContactLink {
+interface ContactLink {
   contactId: string;
   link: (typeof LINK_STATES)[number];
   knownNumbers: string[];

@@ -1,6 +1,6 @@
 import type { LockAction } from './actions';
 
-export type LockPhase =
+type LockPhase =
   | 'idle'
   | 'shown'
   | 'unlocking'
@@ -9,7 +9,7 @@ export type LockPhase =
   | 'paused'
   | 'dismissed';
 
-export interface LockState {
+interface LockState {
   phase: LockPhase;
   pending: LockAction | null;
   /** Numbers each unlock request, so that a late answer to an abandoned one opens nothing. */

@@ -6,6 +6,8 @@ import type { Contact, Person } from './contact';
 import { dialText } from './dialText';
 
 const LONGEST_TEXT = 250;
+// Mexico dropped the 1 before mobile numbers in 2019, but address books still hold it.
+const OLD_MEXICAN_MOBILE = /^\+521(?=\d{10}$)/;
 const MOBILE_LABEL = /mob|cell|móv/i;
 
 export type NumberChoice = Pick<Person, 'number' | 'phoneE164'>;
@@ -16,7 +18,8 @@ export function toE164(text: string, region: string): string | null {
     return null;
   }
   const country = region.toUpperCase();
-  const parsed = parsePhoneNumberFromString(dialText(text), {
+  const digits = dialText(text).replace(OLD_MEXICAN_MOBILE, '+52');
+  const parsed = parsePhoneNumberFromString(digits, {
     defaultCountry: isSupportedCountry(country) ? country : undefined,
     extract: false,
   });

@@ -7,6 +7,7 @@ const moreCases = [
   ['(+1) 202.555.0143', '+12025550143', 'a bracketed country code'],
   ['202 555 0143 (work)', '+12025550143', 'a note'],
   ['202 555 0143 x12', '+12025550143', 'a short extension'],
+  ['+52 1 55 1234 5678', '+525512345678', 'an old Mexican mobile prefix'],
   ['202-555-0143 / 202-555-0199', null, 'two numbers'],
   ['+49 800 1234 TAXI', null, 'letters for digits'],
   ['#31#2025550143', null, 'a code that hides the caller'],

@@ -58,11 +58,17 @@ test('a new password replaces the PIN, also after a restart', async () => {
   expect(isLocked(phone)).toBe(false);
 });
 
-test('a secret is in nothing that the phone keeps', async () => {
+test('a secret is in nothing that is stored or logged', async () => {
+  const logs = ['log', 'info', 'warn', 'error'].map(level =>
+    jest.spyOn(console, level),
+  );
   const phone = await reachNewSecret('Password');
   await submitPasswords('porch swing', 'porch swing');
   expect(JSON.parse(phone.getState().keychain).method).toBe('password');
   expect(JSON.stringify(phone.getState())).not.toContain('porch');
+  expect(JSON.stringify(logs.map(log => log.mock.calls))).not.toContain(
+    'porch',
+  );
 });
 
 test('"None" removes the secret', async () => {

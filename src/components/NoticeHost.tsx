@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useApp } from 'src/hooks/useApp';
@@ -54,6 +54,8 @@ export function NoticeHost() {
   useEffect(
     () =>
       notices.subscribe(notice => {
+        // The keyboard would cover it.
+        Keyboard.dismiss();
         Toast.show({ type: 'notice', props: notice });
         AccessibilityInfo.announceForAccessibility(notice.text);
       }),

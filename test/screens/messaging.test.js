@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { openPeoplePanel } from '../support/people';
 import {
   asked,
@@ -146,4 +147,12 @@ describe('a chat', () => {
     expect(button('Chat with Ana')).toBeDisabled();
     expect(text('Chat needs WhatsApp, Signal or Telegram.')).toBeOnTheScreen();
   });
+});
+
+test('only the last action asked for waits', async () => {
+  const phone = await openPeoplePanel();
+  const both = [button('Text Ana'), button('Text Ben')];
+  await happen(() => both.forEach(each => fireEvent.press(each)));
+  await enterPin();
+  expect(asked(phone)).toEqual(['Unlock', 'Open smsto:+12025550177']);
 });

@@ -21,5 +21,10 @@ export function ChargingLine() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignSelf: 'center', gap: gap.xs },
+  line: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: gap.xs,
+  },
 });

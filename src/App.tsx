@@ -6,8 +6,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { AppContext } from 'src/hooks/useApp';
-import { LockNavigator } from 'src/navigation/LockNavigator';
-import { MainNavigator } from 'src/navigation/MainNavigator';
+import { LockContent } from 'src/navigation/LockContent';
+import { MainContent } from 'src/navigation/MainContent';
 import type { Services } from 'src/services';
 import { createStores } from 'src/store';
 import {
@@ -37,12 +37,12 @@ export function createApp(services: Services) {
   }
 
   function LockRoot() {
-    return inWindow(glassPalette, <LockNavigator />);
+    return inWindow(glassPalette, <LockContent />);
   }
 
   function MainRoot() {
     const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
-    return inWindow(palette, <MainNavigator />);
+    return inWindow(palette, <MainContent />);
   }
 
   return { LockRoot, MainRoot };

@@ -21,20 +21,17 @@ export function Controls({ phone }: ControlProps) {
         <button onClick={() => swapFor(samplePhone())}>Sample phone</button>
         <span>Its PIN is {SAMPLE_PIN}</span>
       </Group>
+      <Group title="The phone was asked to">
+        <ol reversed start={log.length}>
+          {[...log].reverse().map((request, index) => (
+            <li key={index}>{request}</li>
+          ))}
+        </ol>
+      </Group>
       <PhoneControls phone={phone} />
       <PeopleControls phone={phone} />
       <GlanceControls phone={phone} />
       <SourceControls phone={phone} />
-      <Group title="The phone was asked to">
-        <ol reversed start={log.length}>
-          {log
-            .slice(-12)
-            .reverse()
-            .map((request, index) => (
-              <li key={index}>{request}</li>
-            ))}
-        </ol>
-      </Group>
     </aside>
   );
 }

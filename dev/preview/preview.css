@@ -82,6 +82,9 @@ aside label {
   gap: 4px;
 }
 aside ol {
+  flex: 1;
+  height: 64px;
+  overflow-y: auto;
   margin: 0;
   overflow-wrap: anywhere;
 }

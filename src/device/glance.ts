@@ -4,23 +4,23 @@ import NativeApps from 'src/specs/NativeApps';
 import NativeMedia from 'src/specs/NativeMedia';
 import NativeNotifications from 'src/specs/NativeNotifications';
 import NativeTools from 'src/specs/NativeTools';
-import { liveSource } from './liveSource';
+import { watchable } from './watchable';
 
 export const apps: Apps = NativeApps;
 
 export const notifications: Notifications = {
-  ...liveSource(NativeNotifications),
+  ...watchable(NativeNotifications),
   open: key => NativeNotifications.open(key),
   cancel: key => NativeNotifications.cancel(key),
 };
 
 export const media: Media = {
-  ...liveSource(NativeMedia),
+  ...watchable(NativeMedia),
   send: command => NativeMedia.send(command),
 };
 
 export const tools: Tools = {
-  ...liveSource(NativeTools),
+  ...watchable(NativeTools),
   setFlashlight: on => Torch.switchState(on),
   setWifi: on => NativeTools.setWifi(on),
   setBluetooth: on => NativeTools.setBluetooth(on),

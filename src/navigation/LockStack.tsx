@@ -7,7 +7,7 @@ import { BrokenScreen } from 'src/screens/lock/BrokenScreen';
 import { GlanceScreen } from 'src/screens/lock/GlanceScreen';
 import { NewsScreen } from 'src/screens/news/NewsScreen';
 import { NotificationsScreen } from 'src/screens/notifications/NotificationsScreen';
-import { SearchScreen } from 'src/screens/search/SearchScreen';
+import { LockSearchScreen } from 'src/screens/search/LockSearchScreen';
 import { CameraScreen } from 'src/screens/tools/CameraScreen';
 import { ToolsScreen } from 'src/screens/tools/ToolsScreen';
 import { UnlockScreen } from 'src/screens/unlock/UnlockScreen';
@@ -41,7 +41,7 @@ export function LockStack() {
       <Screen name="Notifications" getComponent={() => NotificationsScreen} />
       <Screen name="Tools" getComponent={() => ToolsScreen} />
       <Screen name="Camera" getComponent={() => CameraScreen} />
-      <Screen name="Search" getComponent={() => SearchScreen} />
+      <Screen name="Search" getComponent={() => LockSearchScreen} />
       <Screen
         name="News"
         getComponent={() => NewsScreen}

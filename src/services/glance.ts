@@ -6,14 +6,14 @@ import type {
   RingerMode,
   ToolStates,
 } from 'src/domain/tools/tools';
-import type { ListSource, LiveSource } from './watch';
+import type { ListSource, Watchable } from './watch';
 
 export interface Shade {
   notifications: PostedNotification[];
   defaultApps: DefaultApps;
 }
 
-export interface Notifications extends LiveSource<Shade> {
+export interface Notifications extends Watchable<Shade> {
   open(key: string): Promise<void>;
   cancel(key: string): Promise<void>;
 }
@@ -25,7 +25,7 @@ export interface NowPlaying {
   playing: boolean;
 }
 
-export interface Media extends LiveSource<{ session: NowPlaying | null }> {
+export interface Media extends Watchable<{ session: NowPlaying | null }> {
   send(command: MediaCommand): Promise<void>;
 }
 
@@ -34,7 +34,7 @@ export interface Apps extends ListSource<InstalledApp> {
 }
 
 /** Where Android forbids a change, its setter opens the system's panel instead. */
-export interface Tools extends LiveSource<ToolStates> {
+export interface Tools extends Watchable<ToolStates> {
   setFlashlight(on: boolean): Promise<void>;
   setWifi(on: boolean): Promise<void>;
   setBluetooth(on: boolean): Promise<void>;

@@ -4,7 +4,7 @@ export type Stop = () => void;
 export type Watch<Value = void> = (listener: (value: Value) => void) => Stop;
 
 /** Something small that the phone owns and announces changes to. */
-export interface LiveSource<State> {
+export interface Watchable<State> {
   read(): Promise<State>;
   onChange: Watch;
 }

@@ -1,6 +1,6 @@
 import { number, object, type Schema } from 'yup';
 import { createStore } from 'zustand/vanilla';
-import { youngerThan, type Freshness } from 'src/domain/sources/freshness';
+import { youngerThan, type AgeRule } from 'src/domain/sources/freshness';
 import { MINUTE } from 'src/domain/time/wallClock';
 import type { Services } from 'src/services';
 import type { Stop } from 'src/services/watch';
@@ -17,7 +17,7 @@ interface Cache<Value> {
 interface CacheOptions<Value> {
   key: string;
   schema: Schema<Value>;
-  isFresh: Freshness;
+  isFresh: AgeRule;
   load(): Promise<Value>;
 }
 

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import type { LiveSource, Stop } from 'src/services/watch';
+import type { Watchable, Stop } from 'src/services/watch';
 
 /** An unsaved copy of something the phone owns. It reads as `unavailable` until read, and on failure. */
 export function createLiveStore<State extends object>(
-  source: LiveSource<State>,
+  source: Watchable<State>,
   unavailable: NoInfer<State>,
 ) {
   const store = createStore<State>(() => unavailable);

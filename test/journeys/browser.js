@@ -39,7 +39,7 @@ export async function openPreview(browser, options = {}) {
       }
     };
 
-  async function centreOf(target) {
+  async function dotCentre(target) {
     await target.scrollIntoViewIfNeeded();
     const { x, y, width, height } = await target.boundingBox();
     return [x + width / 2, y + height / 2];
@@ -69,7 +69,7 @@ export async function openPreview(browser, options = {}) {
         .filter({ hasNotText: 'Fetch' })
         .allTextContents(),
     async swipe(dx, dy, from = phone) {
-      const [x, y] = await centreOf(from);
+      const [x, y] = await dotCentre(from);
       await dragThrough(
         [
           [x, y],
@@ -82,7 +82,7 @@ export async function openPreview(browser, options = {}) {
     async draw(...dots) {
       const points = [];
       for (const dot of dots) {
-        points.push(await centreOf(find('button', `Dot ${dot}`)));
+        points.push(await dotCentre(find('button', `Dot ${dot}`)));
       }
       await dragThrough(points, 1);
     },

@@ -10,13 +10,13 @@ export const DOTS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 // Under 0.44, so that a knight's move passes between the dots beside it.
 const CATCH_RADIUS = 0.32;
 
-export function centreOf(dot: number): Point {
+export function dotCentre(dot: number): Point {
   return { x: (dot % GRID_SIDE) + 0.5, y: Math.floor(dot / GRID_SIDE) + 0.5 };
 }
 
 function dotBetween(first: number, second: number): number | null {
-  const from = centreOf(first);
-  const to = centreOf(second);
+  const from = dotCentre(first);
+  const to = dotCentre(second);
   const skipsOne = (to.x - from.x) % 2 === 0 && (to.y - from.y) % 2 === 0;
   return skipsOne ? (first + second) / 2 : null;
 }
@@ -47,7 +47,10 @@ function closestApproach(from: Point, to: Point, target: Point) {
 
 /** The dots between two touch samples, in order. A fast finger is sampled far apart. */
 export function dotsAlong(from: Point, to: Point): number[] {
-  return DOTS.map(dot => ({ dot, ...closestApproach(from, to, centreOf(dot)) }))
+  return DOTS.map(dot => ({
+    dot,
+    ...closestApproach(from, to, dotCentre(dot)),
+  }))
     .filter(({ distance }) => distance <= CATCH_RADIUS)
     .sort((a, b) => a.along - b.along)
     .map(({ dot }) => dot);

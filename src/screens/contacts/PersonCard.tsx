@@ -11,8 +11,8 @@ import {
 import { personFrom } from 'src/domain/contacts/phoneNumber';
 import { useApp } from 'src/hooks/useApp';
 import { gap, size } from 'src/theme';
+import { LastReached } from './LastReached';
 import { ReachButtons } from './ReachButtons';
-import { StatusLine } from './StatusLine';
 
 interface Props {
   /** An address-book row has its numbers parsed here, once it is on screen. */
@@ -35,7 +35,7 @@ export const PersonCard = memo(function PersonCardView({ entry }: Props) {
           <Label kind="smallStrong" numberOfLines={2}>
             {name}
           </Label>
-          <StatusLine person={person} />
+          <LastReached person={person} />
         </View>
         <ReachButtons person={person} name={name} />
       </View>

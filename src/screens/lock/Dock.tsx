@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppIcon } from 'src/components/AppIcon';
+import { LauncherIcon } from 'src/components/LauncherIcon';
 import { Tappable } from 'src/components/Tappable';
 import type { InstalledApp } from 'src/domain/apps/app';
 import { useApp } from 'src/hooks/useApp';
@@ -16,7 +16,7 @@ function DockHalf({ apps }: { apps: InstalledApp[] }) {
           label={`Open ${app.label}`}
           onPress={() => lock.run({ kind: 'app', app })}
         >
-          <AppIcon app={app} />
+          <LauncherIcon app={app} />
         </Tappable>
       ))}
     </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Explainer } from 'src/components/Explainer';
 import { Page } from 'src/components/Page';
 import { PillButton } from 'src/components/PillButton';
-import { ProgressBar } from 'src/components/ProgressBar';
+import { ProgressTrack } from 'src/components/ProgressTrack';
 import { siteName } from 'src/domain/text/webAddress';
 import { useApp } from 'src/hooks/useApp';
 import { useStepBack } from 'src/hooks/useStepBack';
@@ -47,7 +47,7 @@ export function ReaderScreen({ navigation, route }: MainScreenProps<'Reader'>) {
         <>
           <View style={{ height: gap.sm }}>
             {progress < 1 && (
-              <ProgressBar label="Loading the page" fraction={progress} />
+              <ProgressTrack label="Loading the page" fraction={progress} />
             )}
           </View>
           <Suspense>

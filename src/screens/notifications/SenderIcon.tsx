@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { AppIcon } from 'src/components/AppIcon';
+import { LauncherIcon } from 'src/components/LauncherIcon';
 import type { PostedNotification } from 'src/domain/notifications/groups';
 import { useApp } from 'src/hooks/useApp';
 
@@ -12,6 +12,6 @@ export function SenderIcon({
     items.find(each => each.packageName === packageName),
   );
   return (
-    <AppIcon app={app ?? { packageName, label: appName, iconUri: null }} />
+    <LauncherIcon app={app ?? { packageName, label: appName, iconUri: null }} />
   );
 }

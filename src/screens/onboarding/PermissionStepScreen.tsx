@@ -4,7 +4,7 @@ import { Footnote } from 'src/components/Footnote';
 import { Label } from 'src/components/Label';
 import { Page } from 'src/components/Page';
 import { PillButton } from 'src/components/PillButton';
-import { ProgressBar } from 'src/components/ProgressBar';
+import { ProgressTrack } from 'src/components/ProgressTrack';
 import { Scroller } from 'src/components/Scroller';
 import { usePermission } from 'src/hooks/usePermission';
 import { PERMISSIONS } from 'src/services/permissions';
@@ -41,7 +41,7 @@ export function PermissionStepScreen({
 
   return (
     <Page footer={buttons}>
-      <ProgressBar
+      <ProgressTrack
         label={`Step ${step + 1} of ${STEPS}`}
         fraction={(step + 1) / STEPS}
       />

@@ -4,7 +4,7 @@ import Svg, { Polyline } from 'react-native-svg';
 import { Disc } from 'src/components/Disc';
 import { PillButton } from 'src/components/PillButton';
 import { Tappable } from 'src/components/Tappable';
-import { centreOf, DOTS, GRID_SIDE } from 'src/domain/lock/pattern';
+import { dotCentre, DOTS, GRID_SIDE } from 'src/domain/lock/pattern';
 import { gap, size, usePalette } from 'src/theme';
 import type { EntryProps } from './entryProps';
 import { usePatternStroke } from './usePatternStroke';
@@ -15,7 +15,7 @@ const CELL = size.patternGrid / GRID_SIDE;
 const START_DISTANCE = 4;
 
 function placeOf(dot: number) {
-  const { x, y } = centreOf(dot);
+  const { x, y } = dotCentre(dot);
   return { left: (x - 0.5) * CELL, top: (y - 0.5) * CELL };
 }
 
@@ -34,7 +34,7 @@ export function PatternGrid({ submitLabel, disabled, onSubmit }: EntryProps) {
     onUpdate: stroke.moveTo,
     onDeactivate: stroke.end,
   });
-  const line = dots.map(centreOf).concat(finger ?? []);
+  const line = dots.map(dotCentre).concat(finger ?? []);
   const isTappedIn = dots.length > 0 && !finger;
 
   return (

@@ -1,4 +1,4 @@
-import { centreOf, dotsAlong, joinDot } from '../pattern';
+import { dotCentre, dotsAlong, joinDot } from '../pattern';
 
 test.each([
   ['a skipped dot joins', [0], 2, [0, 1, 2]],
@@ -15,5 +15,5 @@ test('a fast stroke catches the dots between its samples, in order', () => {
 });
 
 test('a knight’s move passes between its neighbours', () => {
-  expect(dotsAlong(centreOf(0), centreOf(5))).toEqual([0, 5]);
+  expect(dotsAlong(dotCentre(0), dotCentre(5))).toEqual([0, 5]);
 });

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { AppIcon } from 'src/components/AppIcon';
 import { ChoiceRow } from 'src/components/ChoiceRow';
+import { LauncherIcon } from 'src/components/LauncherIcon';
 import { Page } from 'src/components/Page';
 import { MOST_FAVOURITES } from 'src/domain/apps/app';
 import { useApp } from 'src/hooks/useApp';
@@ -21,7 +21,7 @@ export function ChooseAppsScreen() {
         renderRow={app => (
           <ChoiceRow
             role="checkbox"
-            leading={<AppIcon app={app} />}
+            leading={<LauncherIcon app={app} />}
             title={app.label}
             checked={list.some(each => each.packageName === app.packageName)}
             onChange={wanted => favourites.setFavourite(app, wanted)}

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { AppIcon } from 'src/components/AppIcon';
 import { Card } from 'src/components/Card';
 import { Explainer } from 'src/components/Explainer';
+import { LauncherIcon } from 'src/components/LauncherIcon';
 import { Page } from 'src/components/Page';
 import { PillButton } from 'src/components/PillButton';
 import { Row } from 'src/components/Row';
@@ -24,7 +24,7 @@ export function FavouritesScreen({
       count={list.length}
       onMove={favourites.move}
     >
-      <Row leading={<AppIcon app={app} />} title={app.label} />
+      <Row leading={<LauncherIcon app={app} />} title={app.label} />
     </Reorderable>
   ));
   return (

@@ -1,6 +1,6 @@
-import { AppIcon } from 'src/components/AppIcon';
 import { Card } from 'src/components/Card';
 import { ChoiceRow } from 'src/components/ChoiceRow';
+import { LauncherIcon } from 'src/components/LauncherIcon';
 import { LinkRow } from 'src/components/LinkRow';
 import { Page } from 'src/components/Page';
 import { SectionTitle } from 'src/components/SectionTitle';
@@ -19,7 +19,7 @@ function RuleRow({ app, onPress }: { app: InstalledApp; onPress(): void }) {
   const detail = `${categoryCopy[category].title} · ${priorityCopy[priority].title}`;
   return (
     <LinkRow
-      leading={<AppIcon app={app} />}
+      leading={<LauncherIcon app={app} />}
       title={app.label}
       detail={detail}
       onPress={onPress}

@@ -65,7 +65,7 @@ function MainNavigation({ place }: Props) {
 }
 
 /** Draws nothing while Veranda is locked or the screen is off, which also forgets typed secrets. */
-export function MainNavigator() {
+export function MainContent() {
   const { phone } = useApp();
   const open = useStore(phone, state => state.mainInUse);
   const place = useRef<InitialState>(undefined);

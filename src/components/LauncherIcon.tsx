@@ -6,7 +6,7 @@ import { Disc } from './Disc';
 import { Label } from './Label';
 import { Picture } from './Picture';
 
-export function AppIcon({ app }: { app: InstalledApp }) {
+export function LauncherIcon({ app }: { app: InstalledApp }) {
   const { raised } = usePalette();
   const monogram = (
     <Disc aria-hidden diameter={size.appIcon} fill={raised}>

@@ -1,5 +1,5 @@
 import type { CodegenTypes } from 'react-native';
-import type { LiveSource } from 'src/services/watch';
+import type { Watchable } from 'src/services/watch';
 
 interface WatchableModule<State> {
   read(): Promise<State>;
@@ -8,9 +8,9 @@ interface WatchableModule<State> {
 }
 
 /** The module listens to Android only while its one store listens to the module. */
-export function liveSource<State>(
+export function watchable<State>(
   native: WatchableModule<State>,
-): LiveSource<State> {
+): Watchable<State> {
   return {
     read: () => native.read(),
     onChange(listener) {

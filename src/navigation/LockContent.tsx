@@ -55,7 +55,7 @@ function LockNavigation() {
   );
 }
 
-export function LockNavigator() {
+export function LockContent() {
   const sleeps = useStore(useApp().phone, state => state.sleeps);
   return (
     <>

@@ -7,7 +7,7 @@ import { useClock } from 'src/hooks/useClock';
 import { gap, typeScale } from 'src/theme';
 
 /** One line whatever it says, so that a call never moves the rows below. */
-export function StatusLine({ person }: { person: Person }) {
+export function LastReached({ person }: { person: Person }) {
   const { phoneE164, lastUsed, number } = person;
   const reached = useClock(
     clock => lastUsed && timeAgo(clock, Date.parse(lastUsed)),

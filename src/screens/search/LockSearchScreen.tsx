@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { AppIcon } from 'src/components/AppIcon';
 import { Card } from 'src/components/Card';
 import { Explainer } from 'src/components/Explainer';
+import { LauncherIcon } from 'src/components/LauncherIcon';
 import { LinkRow } from 'src/components/LinkRow';
 import { Page } from 'src/components/Page';
 import { QueryField } from 'src/components/QueryField';
@@ -37,7 +37,7 @@ function ResultCard({ result }: { result: Result }) {
     return (
       <Card>
         <LinkRow
-          leading={<AppIcon app={result} />}
+          leading={<LauncherIcon app={result} />}
           title={result.label}
           label={`Open ${result.label}`}
           onPress={() => lock.run({ kind: 'app', app: result })}
@@ -48,7 +48,7 @@ function ResultCard({ result }: { result: Result }) {
   return <PersonCard entry={result} />;
 }
 
-export function SearchScreen() {
+export function LockSearchScreen() {
   const { appList, lock } = useApp();
   const [typed, setTyped] = useState('');
   const query = typed.trim();

@@ -6,7 +6,7 @@ interface Props {
   fraction: number;
 }
 
-export function ProgressBar({ label, fraction }: Props) {
+export function ProgressTrack({ label, fraction }: Props) {
   const { raised, accent } = usePalette();
   const percent = Math.round(fraction * 100);
   return (

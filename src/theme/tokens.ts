@@ -19,7 +19,7 @@ export const size = {
   contentWidth: 560,
 };
 
-export const motion = { quick: 120, settle: 200, shake: 320, notice: 5000 };
+export const motion = { settle: 200, shake: 320, notice: 5000 };
 
 export const feedback = { pressedScale: 0.96, pressed: 0.75, disabled: 0.4 };
 
@@ -31,7 +31,6 @@ export const typeScale = {
   clock: poppins('Light', 80, 88),
   display: poppins('SemiBold', 32, 40),
   digit: poppins('Regular', 32, 40),
-  title: poppins('SemiBold', 24, 32),
   heading: poppins('SemiBold', 20, 28),
   subheading: poppins('Medium', 18, 24),
   strong: poppins('Medium', 16, 24),

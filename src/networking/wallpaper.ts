@@ -38,6 +38,7 @@ export function createWallpaperSource(url: string): WallpaperSource {
       const { caption, credit } = splitCopyright(image.copyright ?? '');
       return { imageUrl, caption: caption || (image.title ?? ''), credit };
     },
-    download: requestImage,
+    // A bare reference would load axios at start-up, ahead of the first frame.
+    download: imageUrl => requestImage(imageUrl),
   };
 }

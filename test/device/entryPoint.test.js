@@ -21,6 +21,7 @@ function mockHeavy(name) {
   return {};
 }
 
+jest.mock('axios', () => ({ ...mockHeavy('HTTP client'), create() {} }));
 jest.mock('feedsmith', () => mockHeavy('feed parser'));
 jest.mock('libphonenumber-js/max', () => mockHeavy('phone-number data'));
 jest.mock('react-native-vision-camera', () => mockHeavy('camera'));

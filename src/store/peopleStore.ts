@@ -112,8 +112,8 @@ export function createPeopleStore(
     store.setState({ list: saved().filter(({ id }) => id !== person.id) });
   }
 
-  addressBook.subscribe(() => {
-    if (saved().length > 0) {
+  addressBook.subscribe(({ items }) => {
+    if (items.length > 0 && saved().length > 0) {
       saveReconciled(saved());
     }
   });

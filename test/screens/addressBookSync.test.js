@@ -143,3 +143,13 @@ test('an unchanged address book is read once', async () => {
   await swipe('right');
   expect(read).toHaveBeenCalledTimes(1);
 });
+
+test('with access withdrawn, a wake does not save the people again', async () => {
+  const set = jest.fn();
+  const phone = await openPeoplePanel(
+    { permissions: { contacts: 'denied' } },
+    ({ storage }) => ({ storage: { ...storage, set } }),
+  );
+  await relock(phone);
+  expect(set).not.toHaveBeenCalledWith('people', expect.anything());
+});

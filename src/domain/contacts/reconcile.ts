@@ -4,6 +4,7 @@ import { isSameNumber, numberChoices, type NumberChoice } from './phoneNumber';
 
 interface Candidate {
   contact: Contact;
+  choices: NumberChoice[];
   sameId: boolean;
   sameName: boolean;
   sameNumber: boolean;
@@ -32,7 +33,7 @@ function shortlist(people: FrequentContact[], book: Contact[]): Contact[] {
 function identify(
   person: FrequentContact,
   candidates: Candidate[],
-): Contact | undefined {
+): Candidate | undefined {
   const certain = candidates.filter(each => each.sameName && each.sameNumber);
   const edited = candidates.find(
     ({ contact, sameId, sameName, sameNumber }) =>
@@ -41,7 +42,7 @@ function identify(
       (sameName || sameNumber) &&
       !person.lookalikes.includes(fingerprint(contact)),
   );
-  return (certain.find(each => each.sameId) ?? certain[0] ?? edited)?.contact;
+  return certain.find(each => each.sameId) ?? certain[0] ?? edited;
 }
 
 /** The saved number, or else the only one that can have replaced it. */
@@ -89,15 +90,17 @@ export function reconcile(
   return people.map(person => {
     const candidates = shortlisted.map(({ contact, choices }) => ({
       contact,
+      choices,
       sameId: contact.id === person.contactId,
       sameName: contact.name === person.displayName,
       sameNumber: choices.some(choice => isSameNumber(choice, person)),
     }));
-    const contact = identify(person, candidates);
-    if (!contact) {
+    const match = identify(person, candidates);
+    if (!match) {
       return { ...person, link: 'contactGone', photoUri: null };
     }
-    const choice = followNumber(person, numberChoices(contact, region));
+    const { contact, choices } = match;
+    const choice = followNumber(person, choices);
     return {
       ...person,
       ...choice,

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Stop } from 'src/services/watch';
-import { FIRST_FRAME_MS, isAwake } from 'src/store/phoneStore';
+import { afterFirstFrame } from 'src/store/afterFirstFrame';
+import { isAwake } from 'src/store/phoneStore';
 import { useApp } from './useApp';
 
 /** Whether someone can see this screen right now. */
@@ -19,9 +20,9 @@ export function useSoonAfterWaking(start: () => Stop, wanted: boolean) {
       return;
     }
     let stop: Stop | undefined;
-    const timer = setTimeout(() => (stop = start()), FIRST_FRAME_MS);
+    const cancel = afterFirstFrame(() => (stop = start()));
     return () => {
-      clearTimeout(timer);
+      cancel();
       stop?.();
     };
   }, [running, start]);

@@ -2,8 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from 'src/services';
 import type { LockStatus } from 'src/services/lock';
 import type { Stop } from 'src/services/watch';
-
-export const FIRST_FRAME_MS = 200;
+import { afterFirstFrame } from './afterFirstFrame';
 
 export interface PhoneState extends LockStatus {
   /** Counts screen-offs. Whatever is keyed by it starts afresh after each. */
@@ -60,10 +59,7 @@ export function createPhoneStore({ lockWindow, system }: Services) {
 
   /** Runs slow work once per wake, after the first frame has had its turn. */
   function soonAfterWaking(work: () => void) {
-    whileAwake(() => {
-      const timer = setTimeout(work, FIRST_FRAME_MS);
-      return () => clearTimeout(timer);
-    });
+    whileAwake(() => afterFirstFrame(work));
   }
 
   follow(
